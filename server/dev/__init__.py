@@ -1,0 +1,1 @@
+"""The development server: the real application, with simulated heaters and stand-in services."""

@@ -1,0 +1,53 @@
+"""The sample household. dev/README.md lists its logins."""
+
+from tzlocal import get_localzone_name
+
+from dev.fleet import Fleet
+from dev.simulator.heater import SimulatedHeater
+from hotwell.accounts.models import User
+from hotwell.accounts.schemas import SignUpRequest
+from hotwell.accounts.service import create_user, find_user
+from hotwell.database import db
+from hotwell.heaters.models import Membership, Role
+from hotwell.heaters.schemas import LinkRequest
+from hotwell.heaters.service import link_heater
+from hotwell.services import get_now
+
+PASSWORD = "hotwell-dev"
+OWNER_EMAIL = "owner@example.com"
+
+
+def seed_household(fleet: Fleet) -> None:
+    if find_user(OWNER_EMAIL) is not None:
+        return
+    timezone = get_localzone_name() or "UTC"
+    adapter = fleet.create_adapter(
+        SimulatedHeater(now=get_now(), timezone=timezone, has_daily_routine=True)
+    )
+    spare_adapter = fleet.create_adapter(SimulatedHeater(now=get_now()))
+    spare_adapter.state.is_pairing = True
+    request = LinkRequest(
+        adapter_id=adapter.state.credentials.adapter_id,
+        name="Maple Street",
+        timezone=timezone,
+        home_lat=35.6467,
+        home_lon=139.6533,
+    )
+    heater = link_heater(_create_user(OWNER_EMAIL, "Aiko").id, request).heater
+    for email, name, role in (
+        ("member@example.com", "Ren", Role.MEMBER),
+        ("watcher@example.com", "Mum", Role.WATCHER),
+    ):
+        membership = Membership(
+            heater=heater,
+            user=_create_user(email, name),
+            role=role,
+            is_operation_granted=role is Role.MEMBER,
+            invited_at=get_now(),
+        )
+        db.session.add(membership)
+    db.session.commit()
+
+
+def _create_user(email: str, name: str) -> User:
+    return create_user(SignUpRequest(email=email, password=PASSWORD, display_name=name))

@@ -1,0 +1,61 @@
+import signal
+
+import gevent
+from apiflask import APIFlask
+from flask_cors import CORS
+from flask_migrate import upgrade
+from gevent.pywsgi import WSGIServer
+from sqlalchemy import create_engine
+
+from dev import adapter_routes, routes
+from dev.clock import MovableClock
+from dev.environment import DevEnvironment
+from dev.fleet import Fleet
+from dev.seed import seed_household
+from dev.settings import create_dev_settings
+from dev.state import StateStore
+from hotwell.app import create_app
+from hotwell.mail.message import MailMessage
+from hotwell.scheduler import start_scheduler
+from hotwell.services import Services
+
+# The browser preview, on any port.
+_PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?$"
+
+
+def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None:
+    settings = create_dev_settings(database_url)
+    store = StateStore(create_engine(settings.database_url))
+    clock = MovableClock(store)
+    sent_mail: list[MailMessage] = []
+    app = create_app(settings, Services(get_now=clock.get_now, send_mail=sent_mail.append))
+    _add_dev_routes(app)
+    with app.app_context():
+        upgrade()
+
+    server = WSGIServer((host, port), app, log=None)
+    server.start()
+    server_url = f"http://{'127.0.0.1' if host == '0.0.0.0' else host}:{server.server_port}"
+    fleet = Fleet(server_url, clock, store)
+    scheduler = start_scheduler(app)
+    app.extensions["dev"] = DevEnvironment(clock, fleet, scheduler, sent_mail)
+    if should_seed:
+        with app.app_context():
+            seed_household(fleet)
+    fleet.synchronize_all()
+    polling = gevent.spawn(fleet.poll_forever)
+    print(f"Hotwell server ready at {server_url}", flush=True)
+
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        gevent.signal_handler(signal_number, polling.kill)
+    polling.join()
+    scheduler.shutdown()
+    for adapter in fleet.adapters.values():
+        adapter.disconnect()
+    server.stop(timeout=0.2)
+
+
+def _add_dev_routes(app: APIFlask) -> None:
+    CORS(app, origins=_PREVIEW_ORIGINS, max_age=600)
+    app.register_blueprint(routes.blueprint)
+    app.register_blueprint(adapter_routes.blueprint)

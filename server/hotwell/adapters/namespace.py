@@ -1,0 +1,132 @@
+"""The `/adapter` socket namespace; see docs/adapter-protocol.md."""
+
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import partial
+from typing import Any, TypeVar
+
+from flask import session
+from flask_socketio import ConnectionRefusedError, join_room
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import SQLAlchemyError
+
+from hotwell.adapters import service
+from hotwell.adapters.models import Adapter, HeaterStatus
+from hotwell.adapters.schemas import AdapterCredentials
+from hotwell.adapters.status import apply_status_report, mark_offline
+from hotwell.commands.lifecycle import apply_command_result
+from hotwell.database import db
+from hotwell.heaters.models import Heater
+from hotwell.services import get_now
+from hotwell.sockets import get_socket_id, publish_resource_change, socketio
+from hotwell.usage.recording import record_draw, record_heating_run
+from hotwell_adapter import reports
+from hotwell_adapter.commands import StatusAcknowledgement
+
+logger = logging.getLogger(__name__)
+
+Message = TypeVar("Message", bound=BaseModel)
+
+
+@dataclass(frozen=True)
+class _Source:
+    """The sender of a message: its locked status, and its heater if it is linked."""
+
+    status: HeaterStatus
+    heater: Heater | None
+
+
+def register_adapter_namespace() -> None:
+    socketio.on_event("connect", _accept_connection, reports.NAMESPACE)
+    socketio.on_event("disconnect", _handle_disconnection, reports.NAMESPACE)
+    _register_handler("deviceInfo", reports.DeviceInfo, _store_device_info)
+    _register_handler("pairing", reports.PairingReport, _store_pairing)
+    _register_handler("status", reports.StatusReport, _store_status)
+    _register_handler("commandResult", reports.CommandResult, _store_command_result)
+    _register_handler("draw", reports.DrawReport, _store_draw)
+    _register_handler("heatingRun", reports.HeatingRunReport, _store_heating_run)
+
+
+def _register_handler(
+    event: str, schema: type[Message], store: Callable[[_Source, Message], BaseModel | None]
+) -> None:
+    socketio.on_event(event, partial(_handle_message, schema, store), reports.NAMESPACE)
+
+
+def _handle_message(
+    schema: type[Message], store: Callable[[_Source, Message], BaseModel | None], *arguments: object
+) -> dict[str, Any]:
+    """Acknowledge only after commit, because the adapter then forgets the message."""
+    try:
+        message = schema.model_validate(arguments[0] if arguments else None)
+        reply = store(_lock_source(), message)
+        db.session.commit()
+    except ValueError as error:
+        return {"error": "invalid", "message": str(error)}
+    except SQLAlchemyError:
+        logger.exception("Could not store %s", schema.__name__)
+        return {"error": "unavailable"}
+    return reply.model_dump(mode="json") if reply else {}
+
+
+def _lock_source() -> _Source:
+    adapter_id = session["adapter_id"]
+    return _Source(service.lock_status(adapter_id), service.find_linked_heater(adapter_id))
+
+
+def _accept_connection(auth: object = None) -> None:
+    try:
+        credentials = AdapterCredentials.model_validate(auth)
+    except ValidationError:
+        raise ConnectionRefusedError("unauthorized") from None
+    if not service.verify_credentials(credentials):
+        raise ConnectionRefusedError("unauthorized")
+    session["adapter_id"] = credentials.adapter_id
+    service.lock_status(credentials.adapter_id).socket_id = get_socket_id()
+    join_room(service.get_adapter_room(credentials.adapter_id))
+    db.session.commit()
+
+
+def _handle_disconnection(_reason: str) -> None:
+    source = _lock_source()
+    # A replaced socket can close after its successor has connected.
+    if source.status.socket_id == get_socket_id():
+        mark_offline(source.status, source.heater, get_now())
+        db.session.commit()
+
+
+def _store_device_info(source: _Source, device_info: reports.DeviceInfo) -> None:
+    adapter = db.session.get_one(Adapter, source.status.adapter_id)
+    for name, value in device_info:
+        setattr(adapter, name, value)
+    if source.heater is not None and db.session.is_modified(adapter):
+        publish_resource_change(source.heater.id, "")
+
+
+def _store_pairing(source: _Source, report: reports.PairingReport) -> None:
+    adapter = db.session.get_one(Adapter, source.status.adapter_id)
+    adapter.pairing_pressed_at = get_now() - timedelta(seconds=report.age_seconds)
+
+
+def _store_status(source: _Source, report: reports.StatusReport) -> StatusAcknowledgement:
+    now = get_now()
+    apply_status_report(source.status, source.heater, report, now)
+    timezone = source.heater.timezone if source.heater else None
+    return StatusAcknowledgement(server_time=now, timezone=timezone)
+
+
+def _store_command_result(source: _Source, result: reports.CommandResult) -> None:
+    if source.heater is not None:
+        apply_command_result(source.heater, result)
+
+
+def _store_draw(source: _Source, report: reports.DrawReport) -> None:
+    if source.heater is not None:
+        record_draw(source.heater, report)
+
+
+def _store_heating_run(source: _Source, report: reports.HeatingRunReport) -> None:
+    if source.heater is not None:
+        record_heating_run(source.heater, report)

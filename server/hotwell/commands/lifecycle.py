@@ -1,0 +1,87 @@
+"""State transitions of a command. Each runs under its heater's lock."""
+
+from datetime import datetime, timedelta
+
+from blinker import Signal
+from sqlalchemy import select
+
+from hotwell.adapters.models import HeaterStatus
+from hotwell.commands.confirmation import is_confirmed_by
+from hotwell.commands.models import IS_OPEN, OPEN_STATES, Command, CommandState, FailReason
+from hotwell.commands.schemas import CommandResponse
+from hotwell.database import db
+from hotwell.heaters.models import Heater
+from hotwell.heaters.signals import StatusChange
+from hotwell.services import get_now
+from hotwell.sockets import publish_to_household
+from hotwell_adapter.reports import CommandResult
+
+ACCEPTANCE_TIMEOUT = timedelta(seconds=60)
+CONFIRMATION_TIMEOUT = timedelta(seconds=60)
+
+command_finished = Signal("Sent with the Command when it reaches a terminal state.")
+
+
+def list_open_commands(heater: Heater) -> list[Command]:
+    query = select(Command).where(Command.heater_id == heater.id, IS_OPEN)
+    return list(db.session.scalars(query.execution_options(populate_existing=True)))
+
+
+def publish_command(command: Command) -> None:
+    publish_to_household(command.heater_id, "command", CommandResponse.model_validate(command))
+
+
+def change_state(command: Command, state: CommandState, reason: FailReason | None = None) -> None:
+    command.state = state
+    command.fail_reason = reason
+    command.updated_at = get_now()
+    publish_command(command)
+    if state not in OPEN_STATES:
+        command_finished.send(command)
+
+
+def time_out_if_overdue(command: Command, now: datetime) -> bool:
+    if command.deadline_at > now:
+        return False
+    if command.state is CommandState.ACCEPTED:
+        change_state(command, CommandState.FAILED, FailReason.NOT_CONFIRMED)
+    else:
+        change_state(command, CommandState.EXPIRED)
+    return True
+
+
+def apply_command_result(heater: Heater, result: CommandResult) -> None:
+    command = db.session.get(Command, result.id)
+    if command is None or command.heater_id != heater.id or command.state is not CommandState.SENT:
+        return
+    now = get_now()
+    if time_out_if_overdue(command, now):
+        return
+    if result.accepted:
+        command.deadline_at = now + CONFIRMATION_TIMEOUT
+        change_state(command, CommandState.ACCEPTED)
+    else:
+        change_state(command, CommandState.FAILED, FailReason(result.code or FailReason.REFUSED))
+
+
+def confirm_commands(heater: Heater, change: StatusChange) -> None:
+    now = get_now()
+    for command in list_open_commands(heater):
+        if command.state is not CommandState.ACCEPTED or time_out_if_overdue(command, now):
+            continue
+        if is_confirmed_by(command, change.status):
+            change_state(command, CommandState.DONE)
+
+
+def time_out_commands(now: datetime) -> None:
+    next_overdue_heater = (
+        select(Heater)
+        .join(HeaterStatus, HeaterStatus.adapter_id == Heater.adapter_id)
+        .where(Heater.id.in_(select(Command.heater_id).where(IS_OPEN, Command.deadline_at <= now)))
+        .limit(1)
+        .with_for_update(of=HeaterStatus, skip_locked=True)
+    )
+    while (heater := db.session.scalar(next_overdue_heater)) is not None:
+        for command in list_open_commands(heater):
+            time_out_if_overdue(command, now)
+        db.session.commit()

@@ -1,0 +1,41 @@
+from typing import Literal
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+
+class EnvironmentSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class Settings(EnvironmentSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    database_url: str = Field(repr=False)
+    redis_url: str | None = Field(default=None, repr=False)
+    auth_rate_limit: str = "30/minute"
+    user_rate_limit: str = "600/minute"
+
+    @field_validator("database_url")
+    @classmethod
+    def select_psycopg_driver(cls, value: str) -> str:
+        try:
+            url = make_url(value)
+        except ArgumentError as error:
+            raise ValueError("must be a URL such as postgresql://user@host/hotwell") from error
+        if url.get_backend_name() not in ("postgresql", "postgres"):
+            raise ValueError("must start with postgresql://")
+        return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+
+
+class SmtpSettings(EnvironmentSettings):
+    smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_timeout_seconds: float = Field(default=10, gt=0)
+    mail_sender: str | None = None

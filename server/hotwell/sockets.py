@@ -1,0 +1,73 @@
+"""The Socket.IO server, and socket calls that wait for the transaction to commit."""
+
+import logging
+from collections.abc import Callable
+from typing import cast
+from uuid import UUID
+
+from flask import request
+from flask_socketio import SocketIO
+from pydantic import BaseModel
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from hotwell.database import db
+from hotwell_adapter.camel_model import CamelModel
+
+socketio = SocketIO()
+logger = logging.getLogger(__name__)
+
+_CALLBACKS_KEY = "after_commit_callbacks"
+
+
+class ResourceChange(CamelModel):
+    heater_id: UUID
+    resource: str
+
+
+def get_socket_id() -> str:
+    """Return the ID of the socket whose event is being handled."""
+    return cast(str, request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds `sid`.
+
+
+def get_heater_room(heater_id: UUID) -> str:
+    return f"heater:{heater_id}"
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Run `callback` if the current transaction commits. It must not use the database."""
+    db.session.info.setdefault(_CALLBACKS_KEY, []).append(callback)
+
+
+def emit_after_commit(event_name: str, body: BaseModel, room: str, namespace: str = "/") -> None:
+    payload = body.model_dump(mode="json")
+    run_after_commit(lambda: socketio.emit(event_name, payload, to=room, namespace=namespace))
+
+
+def publish_to_household(heater_id: UUID, event_name: str, body: BaseModel) -> None:
+    emit_after_commit(event_name, body, get_heater_room(heater_id))
+
+
+def publish_resource_change(heater_id: UUID, resource: str) -> None:
+    """Tell the household's phones to fetch `/heaters/<heater_id>/<resource>` again."""
+    publish_to_household(
+        heater_id, "changed", ResourceChange(heater_id=heater_id, resource=resource)
+    )
+
+
+@event.listens_for(Session, "after_commit")
+def _run_callbacks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for callback in session.info.pop(_CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            # The data is committed; clients recover the event when they next fetch.
+            logger.exception("A socket call after commit failed")
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _discard_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(_CALLBACKS_KEY, None)

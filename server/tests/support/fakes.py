@@ -1,0 +1,32 @@
+from datetime import UTC, datetime, timedelta
+
+from hotwell.services import Services
+
+# Noon in Asia/Tokyo, the zone of the test household.
+START_TIME = datetime(2027, 1, 11, 3, tzinfo=UTC)
+
+
+class FakeClock:
+    def __init__(self):
+        self.now = START_TIME
+
+    def get_now(self):
+        return self.now
+
+    def advance(self, **duration):
+        self.now += timedelta(**duration)
+
+
+class FakeServices:
+    def __init__(self):
+        self.clock = FakeClock()
+        self.sent_mail = []
+        self.mail_error = None
+
+    def create_services(self):
+        return Services(get_now=self.clock.get_now, send_mail=self._send_mail)
+
+    def _send_mail(self, mail):
+        if self.mail_error:
+            raise self.mail_error
+        self.sent_mail.append(mail)
