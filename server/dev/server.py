@@ -4,7 +4,7 @@ import gevent
 from apiflask import APIFlask
 from flask_cors import CORS
 from flask_migrate import upgrade
-from gevent.pywsgi import WSGIServer
+from gevent.pywsgi import WSGIHandler, WSGIServer
 from sqlalchemy import create_engine
 
 from dev import adapter_routes, routes
@@ -23,6 +23,14 @@ from hotwell.services import Services
 _PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?$"
 
 
+class _RequestHandler(WSGIHandler):
+    def run_application(self) -> None:
+        # Otherwise gevent reads a WebSocket's closing frame as the next HTTP request.
+        if "HTTP_UPGRADE" in self.environ:
+            self.close_connection = True
+        super().run_application()
+
+
 def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None:
     settings = create_dev_settings(database_url)
     store = StateStore(create_engine(settings.database_url))
@@ -33,7 +41,7 @@ def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None
     with app.app_context():
         upgrade()
 
-    server = WSGIServer((host, port), app, log=None)
+    server = WSGIServer((host, port), app, log=None, handler_class=_RequestHandler)
     server.start()
     server_url = f"http://{'127.0.0.1' if host == '0.0.0.0' else host}:{server.server_port}"
     fleet = Fleet(server_url, clock, store)
