@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { connectivity } from "@/infrastructure/connectivity";
+import { device } from "@/infrastructure/device";
+import type { Services } from "@/infrastructure/services";
+import { DEV_SERVER_URL } from "./dev-server";
+import { getServerNow } from "./stand-ins/clock";
+import { FakeHomeMap, SAMPLE_POSITION } from "./stand-ins/fake-home-map";
+import { FakeQrScanner } from "./stand-ins/fake-qr-scanner";
+import { phoneSettings } from "./stand-ins/phone-settings";
+
+const TOKEN_KEY = "hotwell-dev.token";
+
+export const devServices: Services = {
+  apiUrl: DEV_SERVER_URL,
+  device: {
+    ...device,
+    getNow: getServerNow,
+    playHaptic: () => undefined,
+    openSettings: async () => phoneSettings.setState({ isPanelOpen: true }),
+  },
+  connectivity,
+  tokenStore: {
+    readToken: () => AsyncStorage.getItem(TOKEN_KEY),
+    writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
+    deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+  },
+  location: {
+    getCurrentPosition: async () =>
+      phoneSettings.getState().isLocationAllowed ? SAMPLE_POSITION : null,
+  },
+  camera: {
+    requestPermission: async () =>
+      phoneSettings.getState().isCameraAllowed ? "granted" : "blocked",
+  },
+  scheduleBackgroundRefresh: async () => undefined,
+  QrScanner: FakeQrScanner,
+  HomeMap: FakeHomeMap,
+};

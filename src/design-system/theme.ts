@@ -1,0 +1,12 @@
+import { createContext, useContext } from "react";
+import { PALETTES, type Palette, type ThemeName } from "@/design-system/tokens";
+
+export const ThemeContext = createContext<ThemeName>("light");
+
+export function useThemeName(): ThemeName {
+  return useContext(ThemeContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useThemeName()];
+}

@@ -1,0 +1,62 @@
+export const home = {
+  updatedJustNow: "Updated just now",
+  updatedAt: "Updated {{moment}}",
+  updating: "Updating…",
+  banner: {
+    phoneOffline: "You're offline",
+    serverUnreachable: "Can't reach Hotwell",
+    heaterOffline: "Heater offline",
+    readingsFrom: "Showing readings from {{moment}}",
+    noReadings: "No readings yet",
+    heaterAdvice: "{{readings}}. Check the heater's power and Wi-Fi.",
+  },
+  fault: {
+    title: "Heater fault",
+    titleWithCode: "Heater fault {{code}}",
+    message: "Check the wall panel. The bath may not work until it is cleared.",
+  },
+  tank: {
+    label: "Hot water",
+    temperature: "Tank at {{tempC}} °C",
+    litres: "{{remainingL}} of {{capacityL}} L",
+    noReading: "No reading",
+    unknownCapacity: "Tank size not set",
+  },
+  bath: {
+    label: "Bath",
+    usualLevel: "Usual level",
+    available_one: "Hot water for {{count}} bath",
+    available_other: "Hot water for {{count}} baths",
+    unavailable: "Too little hot water for a bath",
+    readyIn: "Ready in about {{minutes}} min",
+    ready: "Ready to get in",
+    temperatureSetting: "Set to {{tempC}} °C",
+    state: {
+      off: "Off",
+      filling: "Filling",
+      keepingWarm: "Keeping warm",
+      reheating: "Reheating",
+      error: "Fault",
+    },
+  },
+  heating: {
+    label: "Heating",
+    mode: {
+      low: "Low",
+      medium: "Medium",
+      high: "High",
+      max: "Max",
+    },
+    state: {
+      idle: "Idle",
+      heating: "Heating",
+      extra: "Extra heating",
+      stoppedAway: "Stopped",
+    },
+    modeAndState: {
+      idle: "{{mode}} · idle",
+      heating: "{{mode}} · on",
+    },
+  },
+  viewOnly: "You can watch this heater, but not operate it.",
+} as const;

@@ -1,0 +1,56 @@
+import type * as en from "@/i18n/en/bath";
+import type { Translation } from "@/i18n/translation";
+
+export const bath: Translation<typeof en.bath> = {
+  fill: "湯はり",
+  manage: "お風呂の操作",
+  fillAt: "{{tempC}}℃で湯はり",
+  stopFilling: "湯はりを止める",
+  stopKeepingWarm: "保温を止める",
+  stopReheating: "追いだきを止める",
+  cancelFill: "湯はりを取り消す",
+  fillAgain: "もう一度湯はり",
+  temperature: "温度",
+  cooler: "温度を下げる",
+  warmer: "温度を上げる",
+  level: "湯量",
+  levelValue: "{{level}} / {{max}}・約{{volumeL}} L",
+  levelShort: "湯量 {{level}}",
+  panel: {
+    fill: "湯はりはリモコンで操作してください。",
+    temperature: "温度はリモコンで変更してください。",
+    level: "湯量はリモコンで変更してください。",
+    both: "温度と湯量はリモコンで変更してください。",
+    setting: "リモコンの設定",
+  },
+  plugReminder: "浴槽の栓をして、人が入っていないことを確認してください。",
+  shortage: "タンクの残り {{remainingL}} L では足りず、途中で止まるかぬるくなる場合があります。",
+  unknownLitres: "残り湯量が不明のため、ぬるくなる場合があります。",
+  confirm: {
+    scaldTitle: "{{tempC}}℃はやけどの危険があります",
+    scald: "お子さまやご高齢の方は特にご注意ください。入る前に湯温を確かめてください。",
+    fullTitle: "すでにお湯が入っています",
+    full: "もう一度湯はりすると、あふれる場合があります。",
+    submit: "このまま湯はり",
+    change: "戻る",
+  },
+  progress: {
+    title: {
+      filling: "湯はり中です",
+      keepingWarm: "お風呂が沸きました",
+      reheating: "追いだき中です",
+    },
+    minutesToGo: "分で完了",
+    confirmed: "給湯機が応答",
+    filling: "湯はり",
+    done: "完了",
+    keepingWarm: "保温",
+    now: "現在",
+    about: "{{time}}ごろ",
+    stepState: {
+      finished: "済み",
+      current: "進行中",
+      upcoming: "未了",
+    },
+  },
+};

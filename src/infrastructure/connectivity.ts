@@ -1,0 +1,11 @@
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import type { Connectivity } from "@/domain/ports";
+
+export const connectivity: Connectivity = {
+  subscribe(listener) {
+    const reportState = (state: NetworkState): void => listener(state.isConnected !== false);
+    void getNetworkStateAsync().then(reportState);
+    const subscription = addNetworkStateListener(reportState);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,12 @@
+import * as SecureStore from "expo-secure-store";
+import type { TokenStore } from "@/domain/ports";
+
+const KEY = "hotwell.token";
+// Background tasks read the token while the phone is locked.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore: TokenStore = {
+  readToken: () => SecureStore.getItemAsync(KEY, OPTIONS),
+  writeToken: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};

@@ -1,0 +1,58 @@
+import { screen } from "@testing-library/react-native";
+import { createCommand, createStatus } from "@/__tests__/support/fixtures";
+import { HEATER_PATH, pressButton, renderApp } from "@/__tests__/support/render-app";
+
+const COMMAND_ROUTE = `POST ${HEATER_PATH}/commands`;
+
+async function openSheet(statusOverrides = {}, buttonName = "Fill bath") {
+  const app = await renderApp({
+    status: createStatus(statusOverrides),
+    replies: { [COMMAND_ROUTE]: ({ body }) => createCommand(body) },
+  });
+  await pressButton(buttonName);
+  return { ...app, listSentCommands: () => app.server.listBodies(COMMAND_ROUTE) };
+}
+
+test("the bath is not shown as filling until a status says so", async () => {
+  const { emitCommand, listSentCommands } = await openSheet();
+  await pressButton("Fill at 41 °C");
+  await emitCommand(createCommand({ ...listSentCommands()[0], state: "accepted" }));
+  expect(await screen.findByRole("button", { name: "Accepted. Confirming…" })).toBeOnTheScreen();
+  expect(screen.queryByText("Your bath is filling")).toBeNull();
+});
+
+test("a refusal by the heater shows its reason", async () => {
+  const { emitCommand, listSentCommands } = await openSheet();
+  await pressButton("Fill at 41 °C");
+  await emitCommand(
+    createCommand({ ...listSentCommands()[0], state: "failed", failReason: "valueRejected" }),
+  );
+  expect(await screen.findByText(/didn't accept that setting/)).toBeOnTheScreen();
+});
+
+test("44 °C sends nothing before the scald confirmation", async () => {
+  const { listSentCommands } = await openSheet();
+  for (let count = 0; count < 3; count++) await pressButton("Warmer");
+  await pressButton("Fill at 44 °C");
+  expect(screen.getByText("44 °C can scald")).toBeOnTheScreen();
+  expect(listSentCommands()).toEqual([]);
+});
+
+test("filling a full bath asks for confirmation", async () => {
+  await openSheet({ bathState: "keepingWarm" }, "Bath controls");
+  await pressButton("Fill again");
+  await pressButton("Fill at 41 °C");
+  expect(screen.getByText("The bath is already full")).toBeOnTheScreen();
+});
+
+test("a bath that needs more than remains shows a warning", async () => {
+  await openSheet({ tankRemainingL: 65 });
+  expect(screen.getByText(/needs more than the 65 L/)).toBeOnTheScreen();
+});
+
+test("the last temperature is remembered", async () => {
+  const { container } = await openSheet();
+  await pressButton("Cooler");
+  await pressButton("Fill at 40 °C");
+  expect(container.preferencesStore.getState().lastBath).toEqual({ tempC: 40, level: 6 });
+});

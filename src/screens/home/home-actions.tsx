@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  useAvailability,
+  useHeater,
+  useOpenBathCommand,
+  useStatusValue,
+} from "@/composition/use-heater";
+import { Button } from "@/design-system/atoms/button";
+import { Notice } from "@/design-system/molecules/notice";
+import { isBathFull } from "@/domain/bath";
+import { hasCapability } from "@/domain/heater";
+import { StopBathButton } from "@/screens/bath/stop-bath-button";
+import { describeProgress } from "@/screens/hooks/use-command";
+
+export function HomeActions(): ReactElement {
+  const { t } = useTranslation();
+  if (!useHeater().canOperate) return <Notice icon="visibility" message={t("home.viewOnly")} />;
+  return <BathAction />;
+}
+
+function BathAction(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const heater = useHeater();
+  const isLive = useAvailability() === "live";
+  const isFilling = useStatusValue((status) => status?.bathState === "filling");
+  const isFull = useStatusValue(isBathFull);
+  const openCommand = useOpenBathCommand();
+
+  if (!hasCapability(heater, "fillBath")) {
+    return <Notice icon="dialpad" message={t("bath.panel.fill")} />;
+  }
+  if (isFilling) return <StopBathButton />;
+  const restingLabel = t(isFull ? "bath.manage" : "bath.fill");
+  return (
+    <Button
+      icon={openCommand ? "hourglass-top" : "bathtub"}
+      label={openCommand ? describeProgress(t, openCommand.state) : restingLabel}
+      isDisabled={!isLive}
+      onPress={() => navigation.navigate("FillBath")}
+    />
+  );
+}

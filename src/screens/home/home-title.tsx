@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormatter } from "@/composition/use-formatter";
+import { useAvailability, useHeater, useStatusValue } from "@/composition/use-heater";
+import { useNow } from "@/composition/use-now";
+import { Row } from "@/design-system/atoms/stack";
+import { Text } from "@/design-system/atoms/text";
+import { usePalette } from "@/design-system/theme";
+
+// A healthy adapter reports every 60 s.
+const JUST_NOW_MS = 90_000;
+
+export function HomeTitle(): ReactElement {
+  return (
+    <>
+      <Text role="heading" variant="title" numberOfLines={2}>
+        {useHeater().name}
+      </Text>
+      <UpdateTime />
+    </>
+  );
+}
+
+function UpdateTime(): ReactElement | null {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatMoment } = useFormatter();
+  const now = useNow();
+  const availability = useAvailability();
+  const reportedAt = useStatusValue((status) => status?.reportedAt);
+  const isLive = availability === "live";
+  // In every other state the banner gives the time.
+  if (!isLive && availability !== "updating") return null;
+
+  function describeUpdate(): string {
+    if (!reportedAt) return t("home.updating");
+    if (isLive && now.getTime() - Date.parse(reportedAt) < JUST_NOW_MS) {
+      return t("home.updatedJustNow");
+    }
+    return t("home.updatedAt", { moment: formatMoment(reportedAt, now) });
+  }
+
+  return (
+    <Row gap={7}>
+      <View
+        style={[styles.dot, { backgroundColor: isLive ? palette.edge.saving : palette.divider }]}
+      />
+      <Text variant="reading" color="textSubtle">
+        {describeUpdate()}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 } });

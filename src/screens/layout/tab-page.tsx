@@ -1,0 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "@/design-system/atoms/button";
+import { Row } from "@/design-system/atoms/stack";
+import { Text } from "@/design-system/atoms/text";
+import { Page, type PageProps } from "@/design-system/molecules/page";
+
+type Props = Omit<PageProps, "header"> & { title: string | ReactElement; action?: ReactNode };
+
+/** A top-level screen, with a large title and the way to Settings. */
+export function TabPage({ title, action, ...pageProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const header = (
+    <Row gap={8} style={{ minHeight: 52 }}>
+      <View style={{ flex: 1 }}>
+        {typeof title === "string" ? (
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      {action}
+      <IconButton
+        icon="settings"
+        label={t("common.settings")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </Row>
+  );
+  return <Page header={header} isAboveTabBar {...pageProps} />;
+}
