@@ -1,0 +1,54 @@
+import { captureScreen } from "./support/capture";
+import { test } from "./support/fixtures";
+
+test("account screens", async ({ phone, page }) => {
+  await phone.open();
+  await phone.getButton("Sign in").waitFor();
+  await captureScreen(page, "account-sign-in");
+  await phone.getField("E-mail").fill("aiko@example.com");
+  await phone.getField("Password").fill("incorrect");
+  await phone.tap("Sign in");
+  await phone.getText("don't match").waitFor();
+  await captureScreen(page, "account-sign-in-refused");
+  await phone.tap("Create an account");
+  await phone.tap("Create account");
+  await captureScreen(page, "account-sign-up-invalid");
+  await phone.tap("Back");
+  await phone.tap("Forgot password?");
+  await captureScreen(page, "account-reset-request");
+  await phone.tap("Send code");
+  await phone.getField("New password").waitFor();
+  await captureScreen(page, "account-reset-confirm");
+});
+
+test("link screens", async ({ phone, page, server }) => {
+  await server.createAdapter();
+  await page.clock.install();
+  await phone.openSignedIn(await server.signUp());
+  await phone.getButton("Link a heater").waitFor();
+  await captureScreen(page, "link-prompt");
+  await phone.tap("Link a heater");
+  await captureScreen(page, "link-button");
+  await phone.tap("I've pressed it");
+  await captureScreen(page, "link-wifi");
+  await phone.tap("It's connected");
+  await phone.getField("Or type the adapter ID").fill("A4C1 38F0 2B7E");
+  await captureScreen(page, "link-id");
+  await phone.changeSettings({ isCameraAllowed: false });
+  await phone.tap("Scan the label");
+  await captureScreen(page, "link-camera-denied");
+  await phone.tap("Continue");
+  await captureScreen(page, "link-search");
+  await page.clock.fastForward("03:00");
+  await phone.getText("We couldn't find it").waitFor();
+  await captureScreen(page, "link-timeout");
+  await phone.tap("Change the ID");
+  await phone.changeSettings({ isCameraAllowed: true });
+  await phone.tap("Scan the label");
+  await phone.tap("Point at the spare adapter");
+  await phone.getField("Heater name").fill("Maple Street");
+  await captureScreen(page, "link-name");
+  await phone.tap("Continue");
+  await phone.tap("Use my current position");
+  await captureScreen(page, "link-location");
+});
