@@ -4,8 +4,11 @@ import { device } from "@/infrastructure/device";
 import type { Services } from "@/infrastructure/services";
 import { DEV_SERVER_URL } from "./dev-server";
 import { getServerNow } from "./stand-ins/clock";
+import { FakeDateTimePicker } from "./stand-ins/fake-date-time-picker";
+import { fakeDocuments } from "./stand-ins/fake-documents";
 import { FakeHomeMap, SAMPLE_POSITION } from "./stand-ins/fake-home-map";
 import { FakeQrScanner } from "./stand-ins/fake-qr-scanner";
+import { downloadFile } from "./stand-ins/file-download";
 import { phoneSettings } from "./stand-ins/phone-settings";
 
 const TOKEN_KEY = "hotwell-dev.token";
@@ -33,6 +36,9 @@ export const devServices: Services = {
       phoneSettings.getState().isCameraAllowed ? "granted" : "blocked",
   },
   scheduleBackgroundRefresh: async () => undefined,
+  shareFile: downloadFile,
+  documents: fakeDocuments,
+  DateTimePicker: FakeDateTimePicker,
   QrScanner: FakeQrScanner,
   HomeMap: FakeHomeMap,
 };

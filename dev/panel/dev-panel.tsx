@@ -6,6 +6,7 @@ import { Sheet } from "@/design-system/molecules/sheet";
 import { usePalette } from "@/design-system/theme";
 import { phoneSettings } from "../stand-ins/phone-settings";
 import { ClockSection } from "./clock-section";
+import { ForecastSection } from "./forecast-section";
 import { HeaterSection } from "./heater-section";
 import { MailSection } from "./mail-section";
 import { PhoneSection } from "./phone-section";
@@ -21,6 +22,7 @@ export function DevPanel(): ReactElement | null {
         <Sheet title="Dev panel" dismissLabel="Close dev panel" onDismiss={() => setIsOpen(false)}>
           <HeaterSection />
           <ClockSection />
+          <ForecastSection />
           <PhoneSection />
           <MailSection />
         </Sheet>

@@ -20,7 +20,12 @@ export function HeaterSection(): ReactElement {
             {adapter.adapterId}
           </Text>
         ))}
-      <ActionChips actions={{ "New adapter": () => devServer.post("/adapters") }} />
+      <ActionChips
+        actions={{
+          "New adapter": () => devServer.post("/adapters"),
+          "New limited adapter": () => devServer.post("/adapters", { profile: "limited" }),
+        }}
+      />
     </>
   );
 }

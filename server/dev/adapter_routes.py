@@ -1,16 +1,19 @@
 from typing import Any
 
 from apiflask import APIBlueprint
+from flask import request
 from pydantic import Field
 
 from dev.environment import get_dev_environment
 from dev.simulator.adapter import SimulatedAdapter
 from dev.simulator.heater import SimulatedHeater
+from dev.simulator.profiles import DEVICE_PROFILES
 from dev.simulator.wall_panel import HeaterChange, apply_heater_change
 from hotwell.adapters.models import Adapter
 from hotwell.adapters.service import find_linked_heater, lock_status
 from hotwell.adapters.status import mark_offline
 from hotwell.database import db
+from hotwell.errors import InvalidFieldError
 from hotwell.services import get_now
 from hotwell_adapter.camel_model import CamelModel
 
@@ -35,7 +38,11 @@ def list_adapters() -> dict[str, Any]:
 
 @blueprint.post("")
 def create_adapter() -> tuple[dict[str, Any], int]:
-    adapter = get_dev_environment().fleet.create_adapter(SimulatedHeater(now=get_now()))
+    profile = (request.get_json(silent=True) or {}).get("profile", "reference")
+    if profile not in DEVICE_PROFILES:
+        raise InvalidFieldError("profile", f"must be one of {', '.join(DEVICE_PROFILES)}")
+    heater = SimulatedHeater(now=get_now(), device_info=DEVICE_PROFILES[profile])
+    adapter = get_dev_environment().fleet.create_adapter(heater)
     return _describe_adapter(adapter), 201
 
 

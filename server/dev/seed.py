@@ -3,6 +3,7 @@
 from tzlocal import get_localzone_name
 
 from dev.fleet import Fleet
+from dev.sample_manual import add_sample_manual
 from dev.simulator.heater import SimulatedHeater
 from hotwell.accounts.models import User
 from hotwell.accounts.schemas import SignUpRequest
@@ -46,6 +47,7 @@ def seed_household(fleet: Fleet) -> None:
             invited_at=get_now(),
         )
         db.session.add(membership)
+    add_sample_manual(heater)
     db.session.commit()
 
 

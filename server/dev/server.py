@@ -7,7 +7,7 @@ from flask_migrate import upgrade
 from gevent.pywsgi import WSGIHandler, WSGIServer
 from sqlalchemy import create_engine
 
-from dev import adapter_routes, routes
+from dev import adapter_routes, forecast, push, routes
 from dev.clock import MovableClock
 from dev.environment import DevEnvironment
 from dev.fleet import Fleet
@@ -36,7 +36,13 @@ def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None
     store = StateStore(create_engine(settings.database_url))
     clock = MovableClock(store)
     sent_mail: list[MailMessage] = []
-    app = create_app(settings, Services(get_now=clock.get_now, send_mail=sent_mail.append))
+    services = Services(
+        get_now=clock.get_now,
+        send_mail=sent_mail.append,
+        push_sender=push.RecordingPushSender(),
+        forecast_source=forecast.FakeForecastSource(),
+    )
+    app = create_app(settings, services)
     _add_dev_routes(app)
     with app.app_context():
         upgrade()
@@ -65,5 +71,5 @@ def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None
 
 def _add_dev_routes(app: APIFlask) -> None:
     CORS(app, origins=_PREVIEW_ORIGINS, max_age=600)
-    app.register_blueprint(routes.blueprint)
-    app.register_blueprint(adapter_routes.blueprint)
+    for module in (routes, adapter_routes, push, forecast):
+        app.register_blueprint(module.blueprint)

@@ -5,8 +5,10 @@ from pydantic import ValidationError
 
 from hotwell import app
 from hotwell.mail.smtp import SmtpSender
+from hotwell.notifications.platform_sender import create_push_sender
 from hotwell.services import Services, read_system_clock
 from hotwell.settings import Settings, SmtpSettings
+from hotwell.solar.forecast_client import create_forecast_source
 
 
 def create_app() -> APIFlask:
@@ -21,4 +23,9 @@ def create_app() -> APIFlask:
 
 
 def create_services() -> Services:
-    return Services(get_now=read_system_clock, send_mail=SmtpSender(SmtpSettings()).send_mail)
+    return Services(
+        get_now=read_system_clock,
+        send_mail=SmtpSender(SmtpSettings()).send_mail,
+        push_sender=create_push_sender(),
+        forecast_source=create_forecast_source(),
+    )

@@ -6,7 +6,9 @@ from typing import cast
 from flask import current_app
 
 from hotwell.mail.message import MailMessage
+from hotwell.notifications.push_sender import PushSender
 from hotwell.settings import Settings
+from hotwell.solar.forecast import ForecastSource
 
 
 @dataclass(frozen=True)
@@ -15,6 +17,8 @@ class Services:
 
     get_now: Callable[[], datetime]
     send_mail: Callable[[MailMessage], None]
+    push_sender: PushSender
+    forecast_source: ForecastSource
 
 
 def read_system_clock() -> datetime:

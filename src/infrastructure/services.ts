@@ -1,4 +1,6 @@
 import type { ComponentType } from "react";
+import type { DateTimePickerProps } from "@/domain/date-time-picker-port";
+import type { ShareFile } from "@/domain/file-sharing-port";
 import type {
   CameraService,
   Connectivity,
@@ -8,6 +10,7 @@ import type {
   QrScannerProps,
   TokenStore,
 } from "@/domain/ports";
+import type { DocumentServices } from "@/infrastructure/document-services";
 
 /** Everything that needs a phone. The entry point supplies it. */
 export type Services = {
@@ -18,6 +21,9 @@ export type Services = {
   location: LocationService;
   camera: CameraService;
   scheduleBackgroundRefresh(): Promise<void>;
+  shareFile: ShareFile;
+  documents: DocumentServices;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   QrScanner: ComponentType<QrScannerProps>;
   /** Null when the build has no Mapbox token. */
   HomeMap: ComponentType<HomeMapProps> | null;

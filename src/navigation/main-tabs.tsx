@@ -1,9 +1,19 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TabBar } from "@/navigation/tab-bar";
+import { AdviceScreen } from "@/screens/advice/advice-screen";
+import { AutomationScreen } from "@/screens/automation/automation-screen";
 import { HomeScreen } from "@/screens/home/home-screen";
+import { SupportScreen } from "@/screens/support/support-screen";
+import { UsageScreen } from "@/screens/usage/usage-screen";
 
 export const MainTabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
-  screens: { Home: HomeScreen },
+  screens: {
+    Home: HomeScreen,
+    Usage: UsageScreen,
+    Advice: AdviceScreen,
+    Automation: AutomationScreen,
+    Support: SupportScreen,
+  },
 });

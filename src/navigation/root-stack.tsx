@@ -5,15 +5,24 @@ import { useSession } from "@/composition/use-stores";
 import { AppEffects } from "@/navigation/app-effects";
 import { HeaterScope } from "@/navigation/heater-scope";
 import { MainTabs } from "@/navigation/main-tabs";
-import { SHEET_OPTIONS } from "@/navigation/route-options";
+import { ADVICE_ROUTES } from "@/navigation/routes/advice-routes";
+import { CONTROL_ROUTES } from "@/navigation/routes/control-routes";
+import { HOMECOMING_ROUTES } from "@/navigation/routes/homecoming-routes";
+import { NOTIFICATION_ROUTES } from "@/navigation/routes/notification-routes";
+import {
+  ACCOUNT_SETTINGS_ROUTES,
+  HEATER_SETTINGS_ROUTES,
+} from "@/navigation/routes/settings-routes";
+import { SOLAR_ROUTES } from "@/navigation/routes/solar-routes";
+import { SUPPORT_ROUTES } from "@/navigation/routes/support-routes";
+import { USAGE_ROUTES } from "@/navigation/routes/usage-routes";
+import { WATCH_OVER_ROUTES } from "@/navigation/routes/watch-over-routes";
 import { ConfirmResetScreen } from "@/screens/account/confirm-reset-screen";
 import { RequestResetScreen } from "@/screens/account/request-reset-screen";
 import { SignInScreen } from "@/screens/account/sign-in-screen";
 import { SignUpScreen } from "@/screens/account/sign-up-screen";
-import { FillBathSheet } from "@/screens/bath/fill-bath-sheet";
 import { LinkHeaterScreen } from "@/screens/link/link-heater-screen";
 import { LinkPromptScreen } from "@/screens/link/link-prompt-screen";
-import { SettingsScreen } from "@/screens/settings/settings-screen";
 
 const useIsSignedIn = (): boolean => useSession((session) => session.token !== null);
 const useIsSignedOut = (): boolean => !useIsSignedIn();
@@ -49,12 +58,19 @@ export const RootStack = createNativeStackNavigator({
       screenLayout: ({ children }) => <HeaterScope>{children}</HeaterScope>,
       screens: {
         Main: MainTabs,
-        FillBath: { screen: FillBathSheet, options: SHEET_OPTIONS },
+        ...CONTROL_ROUTES,
+        ...HEATER_SETTINGS_ROUTES,
+        ...HOMECOMING_ROUTES,
+        ...USAGE_ROUTES,
+        ...WATCH_OVER_ROUTES,
+        ...ADVICE_ROUTES,
+        ...SOLAR_ROUTES,
+        ...SUPPORT_ROUTES,
       },
     },
     SignedIn: {
       if: useIsSignedIn,
-      screens: { LinkHeater: LinkHeaterScreen, Settings: SettingsScreen },
+      screens: { LinkHeater: LinkHeaterScreen, ...ACCOUNT_SETTINGS_ROUTES, ...NOTIFICATION_ROUTES },
     },
   },
 });

@@ -9,6 +9,10 @@ import { usePalette } from "@/design-system/theme";
 
 const TABS = {
   Home: { icon: "home", labelKey: "common.tabs.home" },
+  Usage: { icon: "bar-chart", labelKey: "common.tabs.usage" },
+  Advice: { icon: "tips-and-updates", labelKey: "common.tabs.advice" },
+  Automation: { icon: "auto-mode", labelKey: "common.tabs.automation" },
+  Support: { icon: "support", labelKey: "common.tabs.support" },
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

@@ -6,7 +6,7 @@ from dev.simulator.heater import SimulatedHeater
 from hotwell_adapter import commands, quantities
 from hotwell_adapter.commands import CommandMessage, CommandType
 from hotwell_adapter.driver import CommandRefusedError
-from hotwell_adapter.reports import DeviceInfo, RefusalCode, StatusReport, UsageReport
+from hotwell_adapter.reports import Capability, DeviceInfo, RefusalCode, StatusReport, UsageReport
 
 
 class SimulatedDriver:
@@ -40,7 +40,21 @@ class SimulatedDriver:
             bath_fill_pct=round(bath.fill_ratio * 100),
             error_code=self.heater.error_code,
         )
-        return report.model_copy(update=self.reading_overrides)
+        return report.model_copy(update=self._hide_unsupported_readings() | self.reading_overrides)
+
+    def _hide_unsupported_readings(self) -> dict[str, object]:
+        replacements: dict[Capability, dict[str, object]] = {
+            Capability.MEASURE_TANK_TEMPERATURE: {"tank_temp_c": None},
+            Capability.MEASURE_BATH_TEMPERATURE: {"bath_temp_c": self.heater.bath.temp_setting_c},
+            Capability.SET_HEATING_MODE: {"heating_mode": None},
+            Capability.SET_BATH_LEVEL: {"bath_level": None, "bath_fill_pct": None},
+        }
+        return {
+            name: value
+            for capability, values in replacements.items()
+            if capability not in self.heater.device_info.capabilities
+            for name, value in values.items()
+        }
 
     def take_usage_reports(self) -> list[UsageReport]:
         reports, self.heater.unreported_usage = self.heater.unreported_usage, []

@@ -7,3 +7,17 @@ REFERENCE_DEVICE = DeviceInfo(
     input_kw=quantities.REFERENCE_INPUT_KW,
     capabilities=list(Capability),
 )
+
+# What one real ECHONET Lite unit offers: no capacity, tank temperature or modes, and a bath
+# temperature and level that only the wall panel sets.
+LIMITED_DEVICE = DeviceInfo(
+    model="HW-BASIC",
+    capabilities=[
+        Capability.FILL_BATH,
+        Capability.EXTRA_HEAT,
+        Capability.AWAY_STOP,
+        Capability.SHIFT_HEATING,
+    ],
+)
+
+DEVICE_PROFILES = {"reference": REFERENCE_DEVICE, "limited": LIMITED_DEVICE}

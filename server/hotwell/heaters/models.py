@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from hotwell.accounts.models import User
@@ -32,6 +32,10 @@ class Heater(Model):
     home_lon: Mapped[float | None]
     entered_capacity_l: Mapped[int | None]
     linked_at: Mapped[datetime]
+    has_solar: Mapped[bool] = mapped_column(default=False)
+    solar_kw: Mapped[float | None] = mapped_column(Numeric(4, 1, asdecimal=False))
+    is_storm_reserve_enabled: Mapped[bool] = mapped_column(default=False)
+    is_auto_extra_heat_enabled: Mapped[bool] = mapped_column(default=False)
 
     adapter: Mapped[Adapter] = relationship(lazy="joined", innerjoin=True)
 

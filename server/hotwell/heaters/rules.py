@@ -5,6 +5,14 @@ from hotwell_adapter.camel_model import CamelModel
 
 MIN_TANK_L_FOR_BATH = 60
 SCALD_TEMP_C = 44
+MAX_RESERVATION_COUNT = 3
+RESERVATION_STEP_MINUTES = 15
+LATE_RESERVATION_WARNING_MINUTES = 30
+MAX_AWAY_DAYS = 14
+MIN_SOLAR_KW = 0.5
+MAX_SOLAR_KW = 50
+MIN_HOMECOMING_RADIUS_M = 300
+MAX_HOMECOMING_RADIUS_M = 10000
 
 
 class HeaterRules(CamelModel):
@@ -21,6 +29,14 @@ class HeaterRules(CamelModel):
     heating_l_per_hour: int
     extra_heat_l: dict[quantities.ExtraHeatAmount, int]
     mode_capacity_pct: dict[quantities.HeatingMode, int]
+    max_reservation_count: int
+    reservation_step_minutes: int
+    late_reservation_warning_minutes: int
+    max_away_days: int
+    min_solar_kw: float
+    max_solar_kw: float
+    min_homecoming_radius_m: int
+    max_homecoming_radius_m: int
 
 
 HEATER_RULES = HeaterRules(
@@ -39,4 +55,12 @@ HEATER_RULES = HeaterRules(
     heating_l_per_hour=quantities.HEATING_L_PER_HOUR,
     extra_heat_l=quantities.EXTRA_HEAT_L,
     mode_capacity_pct=quantities.MODE_CAPACITY_PCT,
+    max_reservation_count=MAX_RESERVATION_COUNT,
+    reservation_step_minutes=RESERVATION_STEP_MINUTES,
+    late_reservation_warning_minutes=LATE_RESERVATION_WARNING_MINUTES,
+    max_away_days=MAX_AWAY_DAYS,
+    min_solar_kw=MIN_SOLAR_KW,
+    max_solar_kw=MAX_SOLAR_KW,
+    min_homecoming_radius_m=MIN_HOMECOMING_RADIUS_M,
+    max_homecoming_radius_m=MAX_HOMECOMING_RADIUS_M,
 )

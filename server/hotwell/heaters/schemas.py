@@ -2,18 +2,22 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, model_validator
 
 from hotwell.adapters.models import HeaterStatus
 from hotwell.adapters.schemas import AdapterId
 from hotwell.heaters.access import Permission, list_permissions
 from hotwell.heaters.models import Membership, Role
-from hotwell.heaters.rules import HEATER_RULES, HeaterRules
+from hotwell.heaters.rules import HEATER_RULES, MAX_SOLAR_KW, MIN_SOLAR_KW, HeaterRules
 from hotwell.input_types import Name, Timezone
 from hotwell_adapter.camel_model import CamelModel
 from hotwell_adapter.commands import SolarShift
 from hotwell_adapter.quantities import HeatingMode
 from hotwell_adapter.reports import MAX_TANK_L, BathState, Capability, HeatingState, Readings
+
+SolarKw = Annotated[
+    float, Field(ge=MIN_SOLAR_KW, le=MAX_SOLAR_KW), AfterValidator(lambda kw: round(kw, 1))
+]
 
 
 class HomeLocation(CamelModel):
@@ -44,6 +48,10 @@ class HeaterUpdate(HomeLocation):
     entered_capacity_l: Annotated[int, Field(ge=50, le=MAX_TANK_L)] | None = Field(
         default=None, alias="tankCapacityL"
     )
+    has_solar: bool | None = None
+    solar_kw: SolarKw | None = None
+    is_storm_reserve_enabled: bool | None = None
+    is_auto_extra_heat_enabled: bool | None = None
 
 
 class HeaterResponse(CamelModel):
@@ -61,6 +69,10 @@ class HeaterResponse(CamelModel):
     home_lon: float | None
     has_home_location: bool
     linked_at: datetime
+    has_solar: bool
+    solar_kw: float | None
+    is_storm_reserve_enabled: bool
+    is_auto_extra_heat_enabled: bool
     role: Role
     can_operate: bool
     permissions: list[Permission]
@@ -86,6 +98,10 @@ class HeaterResponse(CamelModel):
             home_lon=heater.home_lon if is_location_visible else None,
             has_home_location=heater.home_lat is not None,
             linked_at=heater.linked_at,
+            has_solar=heater.has_solar,
+            solar_kw=heater.solar_kw,
+            is_storm_reserve_enabled=heater.is_storm_reserve_enabled,
+            is_auto_extra_heat_enabled=heater.is_auto_extra_heat_enabled,
             role=membership.role,
             can_operate=membership.can_operate,
             permissions=permissions,

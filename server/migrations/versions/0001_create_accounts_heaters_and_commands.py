@@ -106,6 +106,10 @@ def upgrade() -> None:
         sa.Column("home_lon", sa.Double(), nullable=True),
         sa.Column("entered_capacity_l", sa.Integer(), nullable=True),
         sa.Column("linked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_solar", sa.Boolean(), nullable=False),
+        sa.Column("solar_kw", sa.Numeric(4, 1, asdecimal=False), nullable=True),
+        sa.Column("is_storm_reserve_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_auto_extra_heat_enabled", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["adapter_id"], ["adapters.id"], name=op.f("fk_heaters_adapter_id")
         ),

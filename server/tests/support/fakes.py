@@ -1,5 +1,7 @@
 from datetime import UTC, datetime, timedelta
 
+from dev.forecast import FakeForecastSource
+from dev.push import RecordingPushSender
 from hotwell.services import Services
 
 # Noon in Asia/Tokyo, the zone of the test household.
@@ -22,9 +24,16 @@ class FakeServices:
         self.clock = FakeClock()
         self.sent_mail = []
         self.mail_error = None
+        self.push_sender = RecordingPushSender()
+        self.forecast_source = FakeForecastSource()
 
     def create_services(self):
-        return Services(get_now=self.clock.get_now, send_mail=self._send_mail)
+        return Services(
+            get_now=self.clock.get_now,
+            send_mail=self._send_mail,
+            push_sender=self.push_sender,
+            forecast_source=self.forecast_source,
+        )
 
     def _send_mail(self, mail):
         if self.mail_error:

@@ -13,6 +13,7 @@ export const common = {
   loadFailed: "Couldn't load this",
   unknown: "Unknown",
   offlineTitle: "You're offline",
+  offlineSettings: "These are the settings last seen. You can change them when you reconnect.",
   outdatedTitle: "Couldn't update",
   cachedAt: "Showing what was saved at {{moment}}",
   litres: "{{value}} L",
@@ -37,6 +38,10 @@ export const common = {
   },
   tabs: {
     home: "Home",
+    usage: "Usage",
+    advice: "Advice",
+    automation: "Automation",
+    support: "Support",
   },
   input: {
     required: "Fill this in to continue.",

@@ -16,6 +16,7 @@ export const common: Translation<typeof en.common> = {
   loadFailed: "読み込めませんでした",
   unknown: "不明",
   offlineTitle: "オフラインです",
+  offlineSettings: "前回取得した設定です。接続が戻ると変更できます。",
   outdatedTitle: "更新できませんでした",
   cachedAt: "{{moment}}時点の内容を表示しています",
   litres: "{{value}} L",
@@ -40,6 +41,10 @@ export const common: Translation<typeof en.common> = {
   },
   tabs: {
     home: "ホーム",
+    usage: "使用量",
+    advice: "アドバイス",
+    automation: "自動化",
+    support: "サポート",
   },
   input: {
     required: "入力してください。",

@@ -3,6 +3,9 @@ import { connectivity } from "@/infrastructure/connectivity";
 import { device } from "@/infrastructure/device";
 import { scheduleBackgroundRefresh } from "@/infrastructure/native/background-refresh";
 import { camera, QrScanner } from "@/infrastructure/native/camera";
+import { DateTimePicker } from "@/infrastructure/native/date-time-picker";
+import { documents } from "@/infrastructure/native/documents";
+import { shareFile } from "@/infrastructure/native/file-sharing";
 import { HomeMap, MAPBOX_TOKEN } from "@/infrastructure/native/home-map";
 import { location } from "@/infrastructure/native/location";
 import { tokenStore } from "@/infrastructure/native/token-store";
@@ -16,6 +19,9 @@ export const nativeServices: Services = {
   location,
   camera,
   scheduleBackgroundRefresh,
+  shareFile,
+  documents,
+  DateTimePicker,
   QrScanner,
   HomeMap: MAPBOX_TOKEN ? HomeMap : null,
 };

@@ -1,0 +1,3 @@
+from hotwell.feature import Feature
+
+NOTIFICATIONS = Feature()

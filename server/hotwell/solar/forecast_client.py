@@ -1,0 +1,5 @@
+from hotwell.solar.forecast import ForecastSource
+
+
+def create_forecast_source() -> ForecastSource:
+    return object()

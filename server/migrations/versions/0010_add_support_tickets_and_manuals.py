@@ -1,0 +1,12 @@
+"""Add support tickets and manuals"""
+
+revision = "0010"
+down_revision = "0009"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass

@@ -1,0 +1,3 @@
+export const activity = {} as const;
+
+export const activityErrors = {} as const;

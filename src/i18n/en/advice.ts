@@ -1,0 +1,3 @@
+export const advice = {} as const;
+
+export const adviceErrors = {} as const;

@@ -1,0 +1,3 @@
+export const away = {} as const;
+
+export const awayErrors = {} as const;

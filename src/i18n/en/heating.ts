@@ -1,0 +1,3 @@
+export const heating = {} as const;
+
+export const heatingErrors = {} as const;

@@ -1,0 +1,3 @@
+export const homecoming = {} as const;
+
+export const homecomingErrors = {} as const;

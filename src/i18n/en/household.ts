@@ -1,0 +1,3 @@
+export const household = {} as const;
+
+export const householdErrors = {} as const;

@@ -1,0 +1,3 @@
+export const reservations = {} as const;
+
+export const reservationsErrors = {} as const;

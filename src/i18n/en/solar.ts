@@ -1,0 +1,3 @@
+export const solar = {} as const;
+
+export const solarErrors = {} as const;

@@ -1,0 +1,3 @@
+export const support = {} as const;
+
+export const supportErrors = {} as const;

@@ -1,0 +1,3 @@
+export const usage = {} as const;
+
+export const usageErrors = {} as const;

@@ -1,0 +1,3 @@
+export const watchOver = {} as const;
+
+export const watchOverErrors = {} as const;

@@ -1,0 +1,3 @@
+import type { DocumentServices } from "@/infrastructure/document-services";
+
+export const documents: DocumentServices = {};

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useContainer } from "@/composition/use-container";
+import { useLiveState } from "@/composition/use-stores";
+import { Notice } from "@/design-system/molecules/notice";
+import { HomecomingCard } from "@/screens/homecoming/homecoming-card";
+import { TabPage } from "@/screens/layout/tab-page";
+import { SolarCard } from "@/screens/solar/solar-card";
+import { StormReserveCard } from "@/screens/solar/storm-reserve-card";
+import { WatchOverCard } from "@/screens/watch-over/watch-over-card";
+
+export function AutomationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { queryClient } = useContainer();
+  const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
+  return (
+    <TabPage title={t("common.tabs.automation")} onRefresh={() => queryClient.invalidateQueries()}>
+      {!isPhoneOnline && (
+        <Notice
+          tone="error"
+          icon="cloud-off"
+          title={t("common.offlineTitle")}
+          message={t("common.offlineSettings")}
+        />
+      )}
+      <SolarCard />
+      <HomecomingCard />
+      <WatchOverCard />
+      <StormReserveCard />
+    </TabPage>
+  );
+}
