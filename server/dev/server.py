@@ -26,7 +26,7 @@ _PREVIEW_ORIGINS = r"http://(localhost|127\.0\.0\.1)(:\d+)?$"
 class _RequestHandler(WSGIHandler):
     def run_application(self) -> None:
         # Otherwise gevent reads a WebSocket's closing frame as the next HTTP request.
-        if "HTTP_UPGRADE" in self.environ:
+        if "HTTP_UPGRADE" in (self.environ or {}):
             self.close_connection = True
         super().run_application()
 
