@@ -1,4 +1,4 @@
-"""Receivers get the `Heater` as the sender, and run inside the sender's transaction."""
+"""Receivers run inside the sender's transaction. The sender is the `Heater` unless stated."""
 
 from dataclasses import dataclass
 
@@ -20,3 +20,7 @@ status_reported = Signal(
     "Most reports change nothing, so a receiver returns before any query in that case."
 )
 heater_updated = Signal("Sent with changed_names=set[str], the Heater attributes that changed.")
+member_removing = Signal(
+    "Sent with the Membership as the sender, before it is deleted: on removal, on leaving and on "
+    "deletion of the member's account. Not sent when the heater itself is deleted."
+)

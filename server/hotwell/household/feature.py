@@ -1,3 +1,4 @@
 from hotwell.feature import Feature
+from hotwell.household.routes import blueprint
 
-HOUSEHOLD = Feature()
+HOUSEHOLD = Feature(blueprint=blueprint)
