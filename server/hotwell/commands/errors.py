@@ -7,6 +7,7 @@ class CommandErrorCode(ErrorCode):
     NOT_SUPPORTED = "notSupported"
     BATH_COMMAND_IN_FLIGHT = "bathCommandInFlight"
     BATH_ALREADY_FILLING = "bathAlreadyFilling"
+    BATH_ALREADY_REHEATING = "bathAlreadyReheating"
     NOT_ENOUGH_HOT_WATER = "notEnoughHotWater"
     TANK_FULL = "tankFull"
     HEATING_STOPPED_FOR_AWAY = "heatingStoppedForAway"

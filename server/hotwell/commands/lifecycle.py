@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from hotwell.adapters.models import HeaterStatus
 from hotwell.commands.confirmation import is_confirmed_by
+from hotwell.commands.due_work import process_due_heaters
 from hotwell.commands.models import IS_OPEN, OPEN_STATES, Command, CommandState, FailReason
 from hotwell.commands.schemas import CommandResponse
 from hotwell.database import db
@@ -74,14 +75,10 @@ def confirm_commands(heater: Heater, change: StatusChange) -> None:
 
 
 def time_out_commands(now: datetime) -> None:
-    next_overdue_heater = (
-        select(Heater)
-        .join(HeaterStatus, HeaterStatus.adapter_id == Heater.adapter_id)
-        .where(Heater.id.in_(select(Command.heater_id).where(IS_OPEN, Command.deadline_at <= now)))
-        .limit(1)
-        .with_for_update(of=HeaterStatus, skip_locked=True)
-    )
-    while (heater := db.session.scalar(next_overdue_heater)) is not None:
-        for command in list_open_commands(heater):
-            time_out_if_overdue(command, now)
-        db.session.commit()
+    overdue_heater_ids = select(Command.heater_id).where(IS_OPEN, Command.deadline_at <= now)
+    process_due_heaters(overdue_heater_ids, _time_out_heater_commands)
+
+
+def _time_out_heater_commands(heater: Heater, _status: HeaterStatus, now: datetime) -> None:
+    for command in list_open_commands(heater):
+        time_out_if_overdue(command, now)

@@ -24,16 +24,22 @@ def check_command_allowed(
     if not status.online:
         raise ConflictError(CommandErrorCode.HEATER_OFFLINE, "The heater is offline")
     for capability in _list_required_capabilities(command_type, params):
-        if not heater.has_capability(capability):
-            raise ConflictError(
-                CommandErrorCode.NOT_SUPPORTED, f"The heater lacks capability={capability}"
-            )
+        check_capability(heater, capability)
     if command_type in (CommandType.FILL_BATH, CommandType.REHEAT_BATH):
         _check_bath_state(status)
     if command_type is CommandType.FILL_BATH:
         _check_hot_water(status)
+    if command_type is CommandType.REHEAT_BATH and status.bath_state is BathState.REHEATING:
+        raise ConflictError(CommandErrorCode.BATH_ALREADY_REHEATING, "bathState is reheating")
     if command_type is CommandType.EXTRA_HEAT:
         _check_extra_heat(heater, status)
+
+
+def check_capability(heater: Heater, capability: Capability) -> None:
+    if not heater.has_capability(capability):
+        raise ConflictError(
+            CommandErrorCode.NOT_SUPPORTED, f"The heater lacks capability={capability}"
+        )
 
 
 def _list_required_capabilities(

@@ -16,13 +16,17 @@ COMMAND_LIMIT_PER_USER = "60/minute"
 blueprint = APIBlueprint("commands", __name__, url_prefix="/heaters/<uuid:heater_id>/commands")
 
 
+def enforce_command_rate_limit(membership: Membership) -> None:
+    enforce_rate_limit(COMMAND_LIMIT_PER_USER, "command", membership.user_id)
+
+
 @blueprint.post("")
 @blueprint.auth_required(token_auth)
 @require_permission(Permission.OPERATE)
 @blueprint.input(CommandRequest, arg_name="body")
 @blueprint.output(CommandResponse, status_code=201)
 def send_command(membership: Membership, body: CommandRequest) -> CommandResponse:
-    enforce_rate_limit(COMMAND_LIMIT_PER_USER, "command", membership.user_id)
+    enforce_command_rate_limit(membership)
     command = service.send_command(
         membership.heater,
         body.root.type,

@@ -39,6 +39,7 @@ export const commandErrors = {
   notSupported: "This heater can't do that from the app. Use the wall panel.",
   bathCommandInFlight: "Another bath request is on its way. Wait for it to finish.",
   bathAlreadyFilling: "The bath is already filling.",
+  bathAlreadyReheating: "The bath is already reheating.",
   notEnoughHotWater: "There is not enough hot water for a bath.",
   tankFull: "The tank is already full.",
   heatingStoppedForAway: "Heating is stopped while you are away. Cancel the away stop first.",

@@ -39,6 +39,7 @@ export const commandErrors: Translation<typeof en.commandErrors> = {
   heaterFault: "給湯機に異常があります。先にリモコンを確認してください。",
   notSupported: "この給湯機はアプリからの操作に対応していません。リモコンをお使いください。",
   bathCommandInFlight: "別のお風呂の操作を実行中です。終わるまでお待ちください。",
+  bathAlreadyReheating: "すでに追いだき中です。",
   bathAlreadyFilling: "すでに湯はり中です。",
   notEnoughHotWater: "お湯が足りないため、湯はりできません。",
   tankFull: "タンクはすでに満タンです。",

@@ -1,0 +1,113 @@
+"""Moves an away period towards what the clock requires. Callers hold the heater's lock."""
+
+from datetime import datetime
+from uuid import UUID
+
+from hotwell.adapters.models import HeaterStatus
+from hotwell.away.models import AwayPeriod, AwayState
+from hotwell.commands.models import OPEN_STATES, Command, CommandOrigin, CommandState, FailReason
+from hotwell.commands.service import send_command
+from hotwell.errors import ConflictError
+from hotwell.sockets import publish_resource_change
+from hotwell_adapter.commands import AwayStopParams, CommandParams, CommandType
+from hotwell_adapter.reports import HeatingState
+
+# For a heater that is online but does not answer. A reconnection resets the count.
+MAX_ATTEMPT_COUNT = 3
+
+_RESUME_STATES = (AwayState.RESUMING, AwayState.RESUME_FAILED, AwayState.RESUMED)
+
+
+def publish_period_change(heater_id: UUID) -> None:
+    for resource in ("away-period", "reservations"):
+        publish_resource_change(heater_id, resource)
+
+
+def advance_period(
+    period: AwayPeriod, status: HeaterStatus, now: datetime, user_id: UUID | None = None
+) -> None:
+    """`user_id` is the user whose request causes any command that this call sends."""
+    if period.is_cancelled or now >= period.resumes_at or period.state in _RESUME_STATES:
+        _resume_heating(period, status, user_id)
+        _schedule_end(period, now)
+    elif now >= period.stops_at or period.state is not AwayState.SCHEDULED:
+        _stop_heating(period, status, user_id)
+        period.next_run_at = period.resumes_at
+    else:
+        period.next_run_at = period.stops_at
+
+
+def reset_attempts(period: AwayPeriod) -> None:
+    if not _is_open(period.command):
+        period.command = None
+        period.attempt_count = 0
+
+
+def _stop_heating(period: AwayPeriod, status: HeaterStatus, user_id: UUID | None) -> None:
+    if period.command is not None and period.command.state is CommandState.DONE:
+        period.state = AwayState.STOPPED
+        return
+    params = AwayStopParams(start=period.start, end=period.end)
+    is_pending = _attempt_command(period, status, CommandType.AWAY_STOP, params, user_id)
+    period.state = AwayState.STOPPING if is_pending else AwayState.STOP_FAILED
+    if period.command is not None:
+        period.has_sent_stop = True
+
+
+def _resume_heating(period: AwayPeriod, status: HeaterStatus, user_id: UUID | None) -> None:
+    if period.state is AwayState.RESUMED:
+        return
+    period.state = AwayState.RESUMING
+    # A stop in flight can still take effect, so its result comes first.
+    if _is_open(period.command):
+        return
+    if period.command is not None and period.command.type is CommandType.AWAY_STOP:
+        reset_attempts(period)
+    is_running = status.online and status.heating_state not in (HeatingState.STOPPED_AWAY, None)
+    if is_running or not period.has_sent_stop:
+        period.state = AwayState.RESUMED
+    elif not _attempt_command(period, status, CommandType.CANCEL_AWAY, CommandParams(), user_id):
+        period.state = AwayState.RESUME_FAILED
+
+
+def _schedule_end(period: AwayPeriod, now: datetime) -> None:
+    has_resumed = period.state is AwayState.RESUMED
+    period.active = not (has_resumed and (period.is_cancelled or now >= period.ends_at))
+    period.next_run_at = period.ends_at if has_resumed and period.active else None
+
+
+def _attempt_command(
+    period: AwayPeriod,
+    status: HeaterStatus,
+    command_type: CommandType,
+    params: CommandParams,
+    user_id: UUID | None,
+) -> bool:
+    """Send the command if an attempt is due. Return False when it has finally failed."""
+    if _is_open(period.command):
+        return True
+    if period.command is not None and not _is_unanswered(period.command):
+        return False
+    if not status.online:
+        return True
+    if period.attempt_count >= MAX_ATTEMPT_COUNT:
+        return False
+    try:
+        period.command = send_command(
+            period.heater, command_type, params, origin=CommandOrigin.AWAY, user_id=user_id
+        )
+    except ConflictError:
+        return False
+    period.attempt_count += 1
+    return True
+
+
+def _is_open(command: Command | None) -> bool:
+    return command is not None and command.state in OPEN_STATES
+
+
+def _is_unanswered(command: Command) -> bool:
+    return (
+        command.state is CommandState.EXPIRED
+        or command.fail_reason is FailReason.HEATER_NOT_RESPONDING
+    )
