@@ -1,13 +1,17 @@
-"""Stores the adapter's draws and heating runs, so that a replay changes nothing."""
+"""Stores the adapter's draws and heating runs, so that a replay changes nothing.
 
-from datetime import datetime, timedelta
+Callers hold the heater's lock.
+"""
 
-from sqlalchemy import func
-from sqlalchemy.dialects.postgresql import insert
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.services import get_now
+from hotwell.sockets import publish_resource_change
+from hotwell.usage.aggregation import rebuild_usage_days
+from hotwell.usage.local_days import list_dates
 from hotwell.usage.models import Draw, HeatingRun
 from hotwell_adapter.reports import DrawReport, HeatingRunReport
 
@@ -15,33 +19,54 @@ MAX_CLOCK_SKEW = timedelta(minutes=10)
 
 
 def record_draw(heater: Heater, report: DrawReport) -> None:
-    if not _belongs_to_household(heater, report.started_at):
+    _check_not_in_future("startedAt", report.started_at)
+    if _predates_link(heater, report.started_at):
         return
-    db.session.execute(
-        insert(Draw)
-        .values(heater_id=heater.id, **dict(report))
-        .on_conflict_do_update(
-            index_elements=[Draw.heater_id, Draw.id],
-            set_={"volume_l": func.greatest(Draw.volume_l, report.volume_l)},
-        )
-    )
+    draw = db.session.get(Draw, (heater.id, report.id))
+    if draw is None:
+        draw = Draw(heater_id=heater.id, timezone=heater.timezone, **dict(report))
+        db.session.add(draw)
+    elif report.volume_l > draw.volume_l:
+        draw.volume_l = report.volume_l
+    else:
+        return
+    _update_days(heater, _list_local_dates(draw.started_at, draw.started_at, draw.timezone))
 
 
 def record_heating_run(heater: Heater, report: HeatingRunReport) -> None:
-    if not _belongs_to_household(heater, report.started_at):
+    _check_not_in_future("startedAt", report.started_at)
+    _check_not_in_future("endedAt", report.ended_at or report.started_at)
+    if _predates_link(heater, report.started_at):
         return
-    db.session.execute(
-        insert(HeatingRun)
-        .values(heater_id=heater.id, **dict(report))
-        .on_conflict_do_update(
-            index_elements=[HeatingRun.heater_id, HeatingRun.id],
-            set_={"ended_at": func.greatest(HeatingRun.ended_at, report.ended_at)},
-        )
-    )
+    run = db.session.get(HeatingRun, (heater.id, report.id))
+    if run is None:
+        run = HeatingRun(heater_id=heater.id, timezone=heater.timezone, **dict(report))
+        db.session.add(run)
+    elif report.ended_at is not None and (run.ended_at is None or report.ended_at > run.ended_at):
+        if report.started_at != run.started_at:
+            raise ValueError(f"startedAt differs from the first report of id={report.id}")
+        run.ended_at = report.ended_at
+    else:
+        return
+    ended_at = run.ended_at or run.started_at
+    _update_days(heater, _list_local_dates(run.started_at, ended_at, run.timezone))
 
 
-def _belongs_to_household(heater: Heater, started_at: datetime) -> bool:
+def _check_not_in_future(field: str, instant: datetime) -> None:
+    if instant > get_now() + MAX_CLOCK_SKEW:
+        raise ValueError(f"{field}={instant.isoformat()} is in the future")
+
+
+def _predates_link(heater: Heater, started_at: datetime) -> bool:
     """A report from before the link belongs to the adapter's previous household."""
-    if started_at > get_now() + MAX_CLOCK_SKEW:
-        raise ValueError(f"startedAt={started_at.isoformat()} is in the future")
-    return started_at >= heater.linked_at
+    return started_at < heater.linked_at
+
+
+def _list_local_dates(start: datetime, end: datetime, timezone: str) -> list[date]:
+    zone = ZoneInfo(timezone)
+    return list_dates(start.astimezone(zone).date(), end.astimezone(zone).date())
+
+
+def _update_days(heater: Heater, dates: list[date]) -> None:
+    rebuild_usage_days(heater, dates)
+    publish_resource_change(heater.id, "usage")
