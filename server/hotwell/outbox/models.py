@@ -10,8 +10,11 @@ from hotwell.database import Model
 
 
 class Channel(StrEnum):
+    """One outside service. Each has its own job, so that its outage delays no other."""
+
     MAIL = "mail"
-    PUSH = "push"
+    APNS = "apns"
+    FCM = "fcm"
 
 
 class DeliveryState(StrEnum):
@@ -35,6 +38,8 @@ class OutboxMessage(Model):
     heater_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("heaters.id", ondelete="CASCADE"), index=True
     )
+    group_id: Mapped[UUID | None] = mapped_column(index=True)
+    """Shared by copies of one message, such as one for each of a user's phones."""
     payload: Mapped[dict[str, Any]]
     """Emptied in a terminal state, because it can hold a code or an address."""
     state: Mapped[DeliveryState] = mapped_column(default=DeliveryState.PENDING)
