@@ -122,7 +122,7 @@ def find_push_reachable_user_ids(user_ids: Iterable[UUID], kind: NotificationKin
 
 def _select_phones(
     user_ids: Iterable[UUID], kind: NotificationKind
-) -> Select[tuple[UUID, Language, UUID, PushPlatform]]:
+) -> Select[UUID, Language, UUID, PushPlatform]:
     return (
         select(User.id, User.language, PushToken.session_id, PushToken.platform)
         .join(UserSession, UserSession.user_id == User.id)
