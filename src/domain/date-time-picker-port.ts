@@ -2,7 +2,7 @@
 export type DateTimePickerProps = {
   mode: "time" | "date";
   value: string;
-  minuteInterval?: 1 | 5 | 15;
+  minuteInterval?: number;
   minimumDate?: string;
   maximumDate?: string;
   language: string;

@@ -7,6 +7,7 @@ from hotwell.away.lifecycle import advance_period, publish_period_change, reset_
 from hotwell.away.models import AwayPeriod, AwayState
 from hotwell.away.queries import find_active_period
 from hotwell.away.schemas import AwayPeriodRequest
+from hotwell.away.signals import away_changed
 from hotwell.commands.models import CommandOrigin
 from hotwell.commands.refusals import check_capability
 from hotwell.commands.service import send_command
@@ -36,6 +37,7 @@ def save_period(heater: Heater, request: AwayPeriodRequest, user_id: UUID) -> No
     db.session.flush()
     advance_period(period, status, now, user_id)
     publish_period_change(heater.id)
+    away_changed.send(heater)
 
 
 def _check_dates(request: AwayPeriodRequest, today: date) -> None:
@@ -61,6 +63,7 @@ def cancel_period(heater: Heater, user_id: UUID) -> None:
     period.cancelled_on = period.cancelled_on or get_local_date(now, heater.zone)
     advance_period(period, status, now, user_id)
     publish_period_change(heater.id)
+    away_changed.send(heater)
 
 
 def retry_period(heater: Heater, user_id: UUID) -> None:
