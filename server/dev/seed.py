@@ -1,10 +1,14 @@
 """The sample household. dev/README.md lists its logins."""
 
+from datetime import timedelta
+
 from tzlocal import get_localzone_name
 
 from dev.fleet import Fleet
+from dev.history import simulate_history, store_history
 from dev.sample_manual import add_sample_manual
 from dev.simulator.heater import SimulatedHeater
+from dev.simulator.tank import Tank
 from hotwell.accounts.models import User
 from hotwell.accounts.schemas import SignUpRequest
 from hotwell.accounts.service import create_user, find_user
@@ -13,18 +17,25 @@ from hotwell.heaters.models import Membership, Role
 from hotwell.heaters.schemas import LinkRequest
 from hotwell.heaters.service import link_heater
 from hotwell.services import get_now
+from hotwell_adapter.quantities import HeatingMode
 
 PASSWORD = "hotwell-dev"
 OWNER_EMAIL = "owner@example.com"
+HISTORY_DURATION = timedelta(days=90)
 
 
 def seed_household(fleet: Fleet) -> None:
     if find_user(OWNER_EMAIL) is not None:
         return
     timezone = get_localzone_name() or "UTC"
-    adapter = fleet.create_adapter(
-        SimulatedHeater(now=get_now(), timezone=timezone, has_daily_routine=True)
+    simulator = SimulatedHeater(
+        now=get_now() - HISTORY_DURATION,
+        timezone=timezone,
+        tank=Tank(mode=HeatingMode.HIGH),
+        has_daily_routine=True,
     )
+    history = simulate_history(simulator, get_now())
+    adapter = fleet.create_adapter(simulator)
     spare_adapter = fleet.create_adapter(SimulatedHeater(now=get_now()))
     spare_adapter.state.is_pairing = True
     request = LinkRequest(
@@ -47,6 +58,7 @@ def seed_household(fleet: Fleet) -> None:
             invited_at=get_now(),
         )
         db.session.add(membership)
+    store_history(heater, history)
     add_sample_manual(heater)
     db.session.commit()
 

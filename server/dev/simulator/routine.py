@@ -1,11 +1,11 @@
-"""A household's daily use of hot water, the same for the same date."""
+"""A household's daily use of its taps, the same for the same date."""
 
 import random
 from datetime import date, time
 from functools import lru_cache
 
 # (earliest hour, latest hour, mean tank litres)
-_USES = ((6, 7, 34), (7, 8, 18), (12, 13, 9), (18, 19, 22), (19, 20, 72), (21, 22, 38))
+_USES = ((6, 7, 32), (7, 8, 18), (12, 13, 9), (18, 19, 22), (19, 20, 16), (21, 22, 38))
 _WEEKEND_FACTOR = 1.15
 
 

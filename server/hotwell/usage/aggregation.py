@@ -1,7 +1,8 @@
 """Derives `UsageDay` rows from draws and heating runs. Callers hold the heater's lock."""
 
-from collections.abc import Iterable, Sequence
-from datetime import UTC, date, time, timedelta
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, time, timedelta
 from itertools import accumulate, pairwise
 from zoneinfo import ZoneInfo
 
@@ -14,7 +15,9 @@ from hotwell.usage.local_days import (
     Interval,
     find_overlap,
     get_days_interval,
+    list_dates,
     list_hour_intervals,
+    split_into_days,
 )
 from hotwell.usage.models import Draw, HeatingRun, UsageDay
 from hotwell_adapter.reports import MAX_HEATING_RUN_HOURS, DrawKind
@@ -22,30 +25,35 @@ from hotwell_adapter.reports import MAX_HEATING_RUN_HOURS, DrawKind
 _MAX_UTC_OFFSET = timedelta(hours=14)
 
 
-def rebuild_usage_days(heater: Heater, dates: Sequence[date]) -> None:
-    """Recompute `dates` from their reports, so that the order of the reports has no effect."""
-    window = get_days_interval(min(dates), max(dates), ZoneInfo("UTC"))
-    start, end = window.start - _MAX_UTC_OFFSET, window.end + _MAX_UTC_OFFSET
-    draws = db.session.scalars(
-        select(Draw)
-        .where(Draw.heater_id == heater.id, Draw.started_at.between(start, end))
-        .order_by(Draw.started_at, Draw.id)
-    ).all()
-    earliest_run_start = start - timedelta(hours=MAX_HEATING_RUN_HOURS)
-    runs = db.session.scalars(
+def rebuild_usage_days(heater: Heater, first: date, last: date) -> None:
+    """Recompute the days with reports, so that the order of the reports has no effect."""
+    draws_by_date = defaultdict(list)
+    for draw in _load_draws(heater, first, last):
+        draws_by_date[draw.local_start.date()].append(draw)
+    runs_by_date = defaultdict(list)
+    for run in load_heating_runs(heater, first, last):
+        for day in split_into_days(run.interval, run.zone):
+            runs_by_date[day].append(run)
+    stored_days = load_usage_days(heater, first, last)
+    for day in list_dates(first, last):
+        if day in draws_by_date or day in runs_by_date:
+            usage_day = stored_days.get(day) or UsageDay(heater_id=heater.id, date=day)
+            _sum_draws(usage_day, draws_by_date[day])
+            _sum_heating_runs(usage_day, runs_by_date[day])
+            db.session.add(usage_day)
+
+
+def load_heating_runs(heater: Heater, first: date, last: date) -> Sequence[HeatingRun]:
+    """Return at least the runs that touch the dates from `first` to `last`, oldest first."""
+    start, end = _get_interval_in_any_zone(first, last)
+    start -= timedelta(hours=MAX_HEATING_RUN_HOURS)
+    return db.session.scalars(
         select(HeatingRun)
         .where(
-            HeatingRun.heater_id == heater.id,
-            HeatingRun.started_at.between(earliest_run_start, end),
+            HeatingRun.heater_id == heater.id, HeatingRun.started_at.between(start, end)
         )
         .order_by(HeatingRun.started_at, HeatingRun.id)
     ).all()
-    stored_days = load_usage_days(heater, min(dates), max(dates))
-    for day in dates:
-        usage_day = stored_days.get(day) or UsageDay(heater_id=heater.id, date=day)
-        _sum_draws(usage_day, draws)
-        _sum_heating_runs(usage_day, runs)
-        db.session.add(usage_day)
 
 
 def load_usage_days(heater: Heater, first: date, last: date) -> dict[date, UsageDay]:
@@ -62,35 +70,38 @@ def create_empty_usage_day(heater: Heater, day: date) -> UsageDay:
     return usage_day
 
 
-def _sum_draws(usage_day: UsageDay, draws: Iterable[Draw]) -> None:
+def _load_draws(heater: Heater, first: date, last: date) -> Sequence[Draw]:
+    start, end = _get_interval_in_any_zone(first, last)
+    return db.session.scalars(
+        select(Draw)
+        .where(Draw.heater_id == heater.id, Draw.started_at.between(start, end))
+        .order_by(Draw.started_at, Draw.id)
+    ).all()
+
+
+def _get_interval_in_any_zone(first: date, last: date) -> Interval:
+    start, end = get_days_interval(first, last, ZoneInfo("UTC"))
+    return Interval(start - _MAX_UTC_OFFSET, end + _MAX_UTC_OFFSET)
+
+
+def _sum_draws(usage_day: UsageDay, draws: Sequence[Draw]) -> None:
     hourly_litres = [0.0] * HOURS_PER_DAY
-    bath_volumes = []
     for draw in draws:
-        local_start = draw.started_at.astimezone(ZoneInfo(draw.timezone))
-        if local_start.date() == usage_day.date:
-            hourly_litres[local_start.hour] += draw.volume_l
-            if draw.kind is DrawKind.BATH:
-                bath_volumes.append(draw.volume_l)
+        hourly_litres[draw.local_start.hour] += draw.volume_l
+    bath_volumes = [draw.volume_l for draw in draws if draw.kind is DrawKind.BATH]
     usage_day.hourly_litres = _round_preserving_sum(hourly_litres)
     usage_day.bath_l = round(sum(bath_volumes))
     usage_day.bath_count = len(bath_volumes)
 
 
-def _sum_heating_runs(usage_day: UsageDay, runs: Iterable[HeatingRun]) -> None:
+def _sum_heating_runs(usage_day: UsageDay, runs: Sequence[HeatingRun]) -> None:
     hourly_minutes = [0.0] * HOURS_PER_DAY
     local_times: list[time] = []
     for run in runs:
-        zone = ZoneInfo(run.timezone)
-        run_interval = Interval(
-            run.started_at.astimezone(UTC), (run.ended_at or run.started_at).astimezone(UTC)
-        )
-        part = find_overlap(run_interval, get_days_interval(usage_day.date, usage_day.date, zone))
-        if part is None:
-            continue
-        local_times += [instant.astimezone(zone).time() for instant in part]
-        for hour, hour_interval in enumerate(list_hour_intervals(usage_day.date, zone)):
-            if overlap := find_overlap(part, hour_interval):
-                hourly_minutes[hour] += (overlap.end - overlap.start) / timedelta(minutes=1)
+        for hour, hour_interval in enumerate(list_hour_intervals(usage_day.date, run.zone)):
+            if overlap := find_overlap(run.interval, hour_interval):
+                hourly_minutes[hour] += overlap.duration / timedelta(minutes=1)
+                local_times += [instant.astimezone(run.zone).time() for instant in overlap]
     usage_day.hourly_heating_minutes = _round_preserving_sum(hourly_minutes)
     usage_day.heating_start = local_times[0] if local_times else None
     usage_day.heating_end = local_times[-1] if local_times else None

@@ -1,3 +1,4 @@
 from hotwell.feature import Feature
+from hotwell.usage.routes import blueprint
 
-USAGE = Feature()
+USAGE = Feature(blueprint=blueprint)

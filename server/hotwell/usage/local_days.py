@@ -1,9 +1,11 @@
 """Local days and hours as UTC intervals."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from itertools import pairwise
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
+
+from hotwell.local_time import convert_to_instant, get_local_date
 
 HOURS_PER_DAY = 24
 
@@ -13,6 +15,10 @@ class Interval(NamedTuple):
 
     start: datetime
     end: datetime
+
+    @property
+    def duration(self) -> timedelta:
+        return self.end - self.start
 
 
 def list_dates(first: date, last: date) -> list[date]:
@@ -34,5 +40,17 @@ def find_overlap(first: Interval, second: Interval) -> Interval | None:
     return overlap if overlap.start < overlap.end else None
 
 
+def split_into_days(interval: Interval, zone: ZoneInfo) -> dict[date, Interval]:
+    """Return the part of `interval` on each local date. An empty interval stays on its date."""
+    first = get_local_date(interval.start, zone)
+    parts = {
+        day: part
+        for day in list_dates(first, get_local_date(interval.end, zone))
+        if (part := find_overlap(interval, get_days_interval(day, day, zone)))
+    }
+    return parts or {first: interval}
+
+
 def _get_instant(day: date, hour: int, zone: ZoneInfo) -> datetime:
-    return (datetime.combine(day, time(), zone) + timedelta(hours=hour)).astimezone(UTC)
+    day_offset, hour_of_day = divmod(hour, HOURS_PER_DAY)
+    return convert_to_instant(day + timedelta(days=day_offset), time(hour_of_day), zone)

@@ -1,11 +1,13 @@
 import datetime as dt
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ForeignKey, Index, Integer
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hotwell.database import Model
+from hotwell.usage.local_days import Interval
 from hotwell_adapter.reports import DrawKind, HeatingRunKind
 
 
@@ -25,6 +27,10 @@ class Draw(Model):
     timezone: Mapped[str] = mapped_column(server_default="UTC")
     """The heater's time zone at the first report, which fixes the draw's local day."""
 
+    @property
+    def local_start(self) -> dt.datetime:
+        return self.started_at.astimezone(ZoneInfo(self.timezone))
+
 
 class HeatingRun(Model):
     __tablename__ = "heating_runs"
@@ -39,6 +45,16 @@ class HeatingRun(Model):
     kind: Mapped[HeatingRunKind]
     timezone: Mapped[str] = mapped_column(server_default="UTC")
     """The heater's time zone at the first report, which fixes the run's local days."""
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.timezone)
+
+    @property
+    def interval(self) -> Interval:
+        """Empty until the end is reported."""
+        ended_at = self.ended_at or self.started_at
+        return Interval(self.started_at.astimezone(dt.UTC), ended_at.astimezone(dt.UTC))
 
 
 class UsageDay(Model):

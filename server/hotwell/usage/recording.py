@@ -3,15 +3,14 @@
 Callers hold the heater's lock.
 """
 
-from datetime import date, datetime, timedelta
-from zoneinfo import ZoneInfo
+from datetime import datetime, timedelta
 
 from hotwell.database import db
 from hotwell.heaters.models import Heater
+from hotwell.local_time import get_local_date
 from hotwell.services import get_now
 from hotwell.sockets import publish_resource_change
 from hotwell.usage.aggregation import rebuild_usage_days
-from hotwell.usage.local_days import list_dates
 from hotwell.usage.models import Draw, HeatingRun
 from hotwell_adapter.reports import DrawReport, HeatingRunReport
 
@@ -30,7 +29,8 @@ def record_draw(heater: Heater, report: DrawReport) -> None:
         draw.volume_l = report.volume_l
     else:
         return
-    _update_days(heater, _list_local_dates(draw.started_at, draw.started_at, draw.timezone))
+    rebuild_usage_days(heater, draw.local_start.date(), draw.local_start.date())
+    publish_resource_change(heater.id, "usage")
 
 
 def record_heating_run(heater: Heater, report: HeatingRunReport) -> None:
@@ -48,8 +48,10 @@ def record_heating_run(heater: Heater, report: HeatingRunReport) -> None:
         run.ended_at = report.ended_at
     else:
         return
-    ended_at = run.ended_at or run.started_at
-    _update_days(heater, _list_local_dates(run.started_at, ended_at, run.timezone))
+    first, last = (get_local_date(instant, run.zone) for instant in run.interval)
+    rebuild_usage_days(heater, first, last)
+    publish_resource_change(heater.id, "usage")
+    publish_resource_change(heater.id, "heating-runs")
 
 
 def _check_not_in_future(field: str, instant: datetime) -> None:
@@ -60,13 +62,3 @@ def _check_not_in_future(field: str, instant: datetime) -> None:
 def _predates_link(heater: Heater, started_at: datetime) -> bool:
     """A report from before the link belongs to the adapter's previous household."""
     return started_at < heater.linked_at
-
-
-def _list_local_dates(start: datetime, end: datetime, timezone: str) -> list[date]:
-    zone = ZoneInfo(timezone)
-    return list_dates(start.astimezone(zone).date(), end.astimezone(zone).date())
-
-
-def _update_days(heater: Heater, dates: list[date]) -> None:
-    rebuild_usage_days(heater, dates)
-    publish_resource_change(heater.id, "usage")
