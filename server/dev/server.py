@@ -1,4 +1,5 @@
 import signal
+import socket
 
 import gevent
 from apiflask import APIFlask
@@ -49,6 +50,8 @@ def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None
 
     server = WSGIServer((host, port), app, log=None, handler_class=_RequestHandler)
     server.start()
+    # As gunicorn does: Nagle's algorithm would hold the second of two events for 40 ms.
+    server.socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     server_url = f"http://{'127.0.0.1' if host == '0.0.0.0' else host}:{server.server_port}"
     fleet = Fleet(server_url, clock, store)
     scheduler = start_scheduler(app)

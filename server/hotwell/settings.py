@@ -1,5 +1,6 @@
 from typing import Literal
 
+import limits
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
@@ -15,7 +16,9 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     secret_key: SecretStr = Field(min_length=32)
     database_url: str = Field(repr=False)
-    redis_url: str | None = Field(default=None, repr=False)
+    database_pool_size: int = Field(default=20, ge=5)
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://", repr=False)
+    trusted_proxy_count: int = Field(default=0, ge=0)
     auth_rate_limit: str = "30/minute"
     user_rate_limit: str = "600/minute"
 
@@ -29,6 +32,15 @@ class Settings(EnvironmentSettings):
         if url.get_backend_name() not in ("postgresql", "postgres"):
             raise ValueError("must start with postgresql://")
         return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+
+    @field_validator("auth_rate_limit", "user_rate_limit")
+    @classmethod
+    def check_rate_limit(cls, value: str) -> str:
+        try:
+            limits.parse(value)
+        except ValueError:
+            raise ValueError("must be a rate such as 30/minute") from None
+        return value
 
 
 class SmtpSettings(EnvironmentSettings):

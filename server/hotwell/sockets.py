@@ -5,8 +5,8 @@ from collections.abc import Callable
 from typing import cast
 from uuid import UUID
 
-from flask import request
-from flask_socketio import SocketIO
+from flask import Flask, request
+from flask_socketio import ConnectionRefusedError, SocketIO
 from pydantic import BaseModel
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
@@ -23,6 +23,30 @@ _CALLBACKS_KEY = "after_commit_callbacks"
 class ResourceChange(CamelModel):
     heater_id: UUID
     resource: str
+
+
+def initialize_sockets(app: Flask, redis_url: str | None, *, max_message_bytes: int) -> None:
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        # One client's messages are handled in the order in which it sent them.
+        async_handlers=False,
+        transports=["websocket"],
+        message_queue=redis_url,
+        max_http_buffer_size=max_message_bytes,
+        # Sockets authenticate with a token, never a cookie, so their origin grants nothing.
+        cors_allowed_origins=[],
+    )
+    socketio.on_error_default(_handle_event_failure)
+
+
+def _handle_event_failure(error: Exception) -> dict[str, str]:
+    """Without this, a failed handler never answers, and a failed disconnection leaks its socket."""
+    event_name = request.event["message"]  # type: ignore[attr-defined]  # Added by Flask-SocketIO.
+    logger.error("Socket event=%s failed", event_name, exc_info=error)
+    if event_name == "connect":
+        raise ConnectionRefusedError("unavailable")
+    return {"error": "unavailable"}
 
 
 def get_socket_id() -> str:

@@ -47,7 +47,11 @@ class AdapterClient:
 
     def run_until_stopped(self, stop_event: threading.Event, poll_seconds: float = 1) -> None:
         while not stop_event.is_set():
-            self.poll_heater()
+            try:
+                self.poll_heater()
+            except Exception:
+                # An adapter runs unattended, so one failed poll must not end the process.
+                logger.exception("The poll failed")
             stop_event.wait(poll_seconds)
         self.disconnect()
 

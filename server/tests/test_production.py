@@ -30,3 +30,18 @@ def test_production_has_no_dev_route():
     routes = list_production_routes().stdout
     assert "/auth/login" in routes
     assert "/dev" not in routes
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("SECRET_KEY", "too-short"),
+        ("DATABASE_URL", "mysql://user:hidden@localhost/hotwell"),
+        ("REDIS_URL", "localhost:6379"),
+        ("AUTH_RATE_LIMIT", "often"),
+    ],
+)
+def test_invalid_setting_is_named_without_its_value(name, value):
+    result = list_production_routes(**{name: value})
+    assert f"Invalid settings. {name}:" in result.stderr
+    assert value not in result.stderr

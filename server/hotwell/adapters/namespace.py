@@ -1,6 +1,5 @@
 """The `/adapter` socket namespace; see docs/adapter-protocol.md."""
 
-import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -10,10 +9,10 @@ from typing import Any, TypeVar
 from flask import session
 from flask_socketio import ConnectionRefusedError, join_room
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.exc import SQLAlchemyError
 
 from hotwell.adapters import service
 from hotwell.adapters.models import Adapter, HeaterStatus
+from hotwell.adapters.redelivery import resend_unanswered_commands
 from hotwell.adapters.schemas import AdapterCredentials
 from hotwell.adapters.status import apply_status_report, mark_offline
 from hotwell.commands.lifecycle import apply_command_result
@@ -24,8 +23,6 @@ from hotwell.sockets import get_socket_id, publish_resource_change, socketio
 from hotwell.usage.recording import record_draw, record_heating_run
 from hotwell_adapter import reports
 from hotwell_adapter.commands import StatusAcknowledgement
-
-logger = logging.getLogger(__name__)
 
 Message = TypeVar("Message", bound=BaseModel)
 
@@ -65,9 +62,6 @@ def _handle_message(
         db.session.commit()
     except ValueError as error:
         return {"error": "invalid", "message": str(error)}
-    except SQLAlchemyError:
-        logger.exception("Could not store %s", schema.__name__)
-        return {"error": "unavailable"}
     return reply.model_dump(mode="json") if reply else {}
 
 
@@ -83,13 +77,16 @@ def _accept_connection(auth: object = None) -> None:
         raise ConnectionRefusedError("unauthorized") from None
     if not service.verify_credentials(credentials):
         raise ConnectionRefusedError("unauthorized")
-    session["adapter_id"] = credentials.adapter_id
+    session.update(adapter_id=credentials.adapter_id, is_first_status=True)
     service.lock_status(credentials.adapter_id).socket_id = get_socket_id()
     join_room(service.get_adapter_room(credentials.adapter_id))
     db.session.commit()
 
 
-def _handle_disconnection(_reason: str) -> None:
+def _handle_disconnection(reason: str) -> None:
+    # The server is restarting. An adapter that does not return goes offline by its silence.
+    if reason == socketio.reason.SERVER_DISCONNECT:
+        return
     source = _lock_source()
     # A replaced socket can close after its successor has connected.
     if source.status.socket_id == get_socket_id():
@@ -112,6 +109,9 @@ def _store_pairing(source: _Source, report: reports.PairingReport) -> None:
 
 def _store_status(source: _Source, report: reports.StatusReport) -> StatusAcknowledgement:
     now = get_now()
+    # The first acknowledgement gives the adapter the clock by which it checks deadlines.
+    if session.pop("is_first_status", False) and source.heater is not None:
+        resend_unanswered_commands(source.heater)
     apply_status_report(source.status, source.heater, report, now)
     timezone = source.heater.timezone if source.heater else None
     return StatusAcknowledgement(server_time=now, timezone=timezone)
