@@ -33,6 +33,15 @@ export class Phone {
     );
   }
 
+  async restartOffline() {
+    await this.page.context().setOffline(true);
+    // Chromium's emulated navigator.onLine does not survive a reload that a route answers.
+    await this.page.addInitScript(() =>
+      Object.defineProperty(navigator, "onLine", { value: false }),
+    );
+    await this.page.reload();
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole("button", { name, exact: true }).filter({ visible: true }).last();
   }

@@ -6,6 +6,7 @@ from flask import current_app
 from pydantic import AwareDatetime
 
 from dev.environment import get_dev_environment
+from dev.support import use_sample_support_settings
 from hotwell.errors import InvalidFieldError
 from hotwell.scheduler import run_all_jobs
 from hotwell.services import get_now
@@ -14,6 +15,7 @@ from hotwell_adapter.camel_model import CamelModel
 MAX_CLOCK_MOVE = timedelta(days=400)
 
 blueprint = APIBlueprint("dev", __name__, url_prefix="/dev")
+blueprint.record_once(use_sample_support_settings)
 
 
 class ClockTime(CamelModel):

@@ -11,7 +11,7 @@ type Props<Value> = {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function SegmentedControl<Value extends string>(props: Props<Value>): ReactElement {

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "@/composition/use-formatter";
@@ -33,8 +34,9 @@ function OfflineBanner(props: { cause: Exclude<Availability, "live" | "updating"
 
 export function FaultBanner(): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isFaulty = useStatusValue((status) => status !== undefined && hasFault(status));
-  const code = useStatusValue((status) => status?.errorCode);
+  const code = useStatusValue((status) => status?.errorCode ?? null);
   if (!isFaulty) return null;
   return (
     <Notice
@@ -42,6 +44,10 @@ export function FaultBanner(): ReactElement | null {
       icon="report"
       title={code ? t("home.fault.titleWithCode", { code }) : t("home.fault.title")}
       message={t("home.fault.message")}
+      action={{
+        label: t("support.faultAction"),
+        onPress: () => navigation.navigate("FaultHelp", { code }),
+      }}
     />
   );
 }

@@ -1,0 +1,5 @@
+from hotwell.errors import ErrorCode
+
+
+class SupportErrorCode(ErrorCode):
+    SUPPORT_UNAVAILABLE = "supportUnavailable"
