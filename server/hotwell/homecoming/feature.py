@@ -1,3 +1,4 @@
 from hotwell.feature import Feature
+from hotwell.homecoming.routes import blueprint
 
-HOMECOMING = Feature()
+HOMECOMING = Feature(blueprint=blueprint)

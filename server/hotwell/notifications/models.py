@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from hotwell.database import Model
+from hotwell.heaters.models import OfflinePeriod
 from hotwell.notifications.push_sender import PushPlatform
 
 
@@ -56,3 +57,10 @@ class OfflineAlert(Model):
     offline_period_id: Mapped[UUID] = mapped_column(
         ForeignKey("offline_periods.id", ondelete="CASCADE"), primary_key=True
     )
+
+
+Index(
+    "ix_offline_periods_ongoing",
+    OfflinePeriod.started_at,
+    postgresql_where=OfflinePeriod.ended_at.is_(None),
+)

@@ -1,13 +1,14 @@
 """Notifications are queued in the caller's transaction; the caller commits."""
 
 from collections import defaultdict
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from itertools import starmap
 from uuid import UUID, uuid4
 
 from blinker import Signal
-from sqlalchemy import Select, exists, select
+from sqlalchemy import exists, select
 
 from hotwell.accounts.models import User, UserSession
 from hotwell.database import db
@@ -58,6 +59,14 @@ class UndeliveredPush:
     route: str
 
 
+@dataclass(frozen=True)
+class _Phone:
+    user_id: UUID
+    language: Language
+    session_id: UUID
+    platform: PushPlatform
+
+
 class PushPayload(CamelModel):
     """The outbox payload of one notification for one phone."""
 
@@ -77,53 +86,54 @@ push_undelivered = Signal(
 
 
 def notify_household(notification: Notification, permission: Permission = Permission.VIEW) -> None:
-    if notification.heater is None:
+    notify_households([notification], permission)
+
+
+def notify_households(
+    notifications: Sequence[Notification], permission: Permission = Permission.VIEW
+) -> None:
+    """Notify the members of each notification's heater, in a constant number of queries."""
+    heater_ids = [_get_heater_id(notification) for notification in notifications]
+    if None in heater_ids:
         raise ValueError("notification.heater is required to notify a household")
-    memberships = db.session.scalars(select(Membership).filter_by(heater_id=notification.heater.id))
-    user_ids = [item.user_id for item in memberships if permission in list_permissions(item)]
-    notify_users(notification, user_ids, permission)
+    user_ids: defaultdict[UUID | None, list[UUID]] = defaultdict(list)
+    for item in db.session.scalars(select(Membership).where(Membership.heater_id.in_(heater_ids))):
+        if permission in list_permissions(item):
+            user_ids[item.heater_id].append(item.user_id)
+    notify_recipients(
+        [(item, user_ids[_get_heater_id(item)]) for item in notifications], permission
+    )
 
 
 def notify_users(
     notification: Notification, user_ids: Iterable[UUID], permission: Permission = Permission.VIEW
 ) -> None:
-    """Queue a push for each phone of each user who has not turned `notification.kind` off.
+    notify_recipients([(notification, list(user_ids))], permission)
+
+
+def notify_recipients(
+    deliveries: Sequence[tuple[Notification, Sequence[UUID]]],
+    permission: Permission = Permission.VIEW,
+) -> None:
+    """Queue each notification for every phone of its users, unless they turned its kind off.
 
     `permission` on the notification's heater is checked at the time of delivery.
     """
-    heater_id = notification.heater.id if notification.heater else None
-    group_ids: defaultdict[UUID, UUID] = defaultdict(uuid4)
-    phones = db.session.execute(_select_phones(user_ids, notification.kind)).all()
-    for user_id, language, session_id, platform in phones:
-        title, body = notification.compose(language)
-        payload = PushPayload(
-            kind=notification.kind,
-            user_id=user_id,
-            session_id=session_id,
-            permission=permission,
-            title=title,
-            body=body,
-            route=_append_heater_id(notification.route, heater_id),
-        )
-        enqueue_message(
-            CHANNELS[platform],
-            payload,
-            LIFETIMES[notification.kind],
-            user_id=user_id,
-            heater_id=heater_id,
-            group_id=group_ids[user_id],
-        )
+    all_user_ids = {user_id for _, user_ids in deliveries for user_id in user_ids}
+    kinds = {notification.kind for notification, _ in deliveries}
+    phones = {kind: _find_phones(all_user_ids, kind) for kind in kinds}
+    for notification, user_ids in deliveries:
+        for user_id in set(user_ids):
+            _enqueue_pushes(notification, phones[notification.kind].get(user_id, []), permission)
 
 
 def find_push_reachable_user_ids(user_ids: Iterable[UUID], kind: NotificationKind) -> set[UUID]:
     """Return those of `user_ids` who have a registered phone and have not turned `kind` off."""
-    return set(db.session.scalars(_select_phones(user_ids, kind)))
+    return set(_find_phones(user_ids, kind))
 
 
-def _select_phones(
-    user_ids: Iterable[UUID], kind: NotificationKind
-) -> Select[UUID, Language, UUID, PushPlatform]:
-    return (
+def _find_phones(user_ids: Iterable[UUID], kind: NotificationKind) -> dict[UUID, list[_Phone]]:
+    rows = db.session.execute(
         select(User.id, User.language, PushToken.session_id, PushToken.platform)
         .join(UserSession, UserSession.user_id == User.id)
         .join(PushToken, PushToken.session_id == UserSession.id)
@@ -134,6 +144,41 @@ def _select_phones(
             ~exists().where(MutedNotification.user_id == User.id, MutedNotification.kind == kind),
         )
     )
+    phones: dict[UUID, list[_Phone]] = {}
+    for phone in starmap(_Phone, rows):
+        phones.setdefault(phone.user_id, []).append(phone)
+    return phones
+
+
+def _enqueue_pushes(
+    notification: Notification, phones: Sequence[_Phone], permission: Permission
+) -> None:
+    """`phones` belong to one user."""
+    heater_id = _get_heater_id(notification)
+    group_id = uuid4()
+    for phone in phones:
+        title, body = notification.compose(phone.language)
+        payload = PushPayload(
+            kind=notification.kind,
+            user_id=phone.user_id,
+            session_id=phone.session_id,
+            permission=permission,
+            title=title,
+            body=body,
+            route=_append_heater_id(notification.route, heater_id),
+        )
+        enqueue_message(
+            CHANNELS[phone.platform],
+            payload,
+            LIFETIMES[notification.kind],
+            user_id=phone.user_id,
+            heater_id=heater_id,
+            group_id=group_id,
+        )
+
+
+def _get_heater_id(notification: Notification) -> UUID | None:
+    return notification.heater.id if notification.heater else None
 
 
 def _append_heater_id(route: str, heater_id: UUID | None) -> str:

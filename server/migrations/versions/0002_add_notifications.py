@@ -73,9 +73,16 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outbox_messages_group_id"), "outbox_messages", ["group_id"], unique=False
     )
+    op.create_index(
+        "ix_offline_periods_ongoing",
+        "offline_periods",
+        ["started_at"],
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_offline_periods_ongoing", table_name="offline_periods")
     op.drop_index(op.f("ix_outbox_messages_group_id"), table_name="outbox_messages")
     op.drop_column("outbox_messages", "group_id")
     op.drop_table("offline_alerts")

@@ -1,13 +1,18 @@
+from datetime import timedelta
 from threading import Barrier, Event, Thread
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 
 from hotwell.database import db
 from hotwell.heaters.access import Permission
 from hotwell.heaters.models import Heater, Membership
 from hotwell.localization import LocalizedText
-from hotwell.notifications.delivery import deliver_due_apns_pushes, deliver_due_fcm_pushes
+from hotwell.notifications.delivery import (
+    delete_finished_pushes,
+    deliver_due_apns_pushes,
+    deliver_due_fcm_pushes,
+)
 from hotwell.notifications.push_sender import RejectedTokenError, UnregisteredTokenError
 from hotwell.notifications.service import (
     Notification,
@@ -16,6 +21,7 @@ from hotwell.notifications.service import (
     push_undelivered,
 )
 from hotwell.outbox.errors import PermanentDeliveryError, TemporaryDeliveryError
+from hotwell.outbox.models import OutboxMessage
 from tests.support.households import PASSWORD, ApiUser, run_concurrently
 from tests.support.push import fail_pushes, list_pushes, mute_notifications, register_push_token
 
@@ -26,6 +32,7 @@ OUTAGE = TemporaryDeliveryError("The service is down")
 @pytest.fixture
 def notify(app, household):
     register_push_token(household.owner)
+    mute_notifications(household.owner, "heaterOffline")
 
     def notify_members(permission=Permission.VIEW):
         with app.app_context():
@@ -224,3 +231,11 @@ def test_stalled_service_delays_no_request_and_no_other_service(
     resumed.set()
     job.join()
     assert (platforms, status_code) == (["android"], 204)
+
+
+def test_finished_push_is_deleted_after_a_week(app, notify, clock, run_jobs):
+    notify()
+    run_jobs()
+    with app.app_context():
+        delete_finished_pushes(clock.now + timedelta(days=8))
+        assert db.session.scalar(select(OutboxMessage)) is None

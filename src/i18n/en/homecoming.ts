@@ -1,3 +1,5 @@
 export const homecoming = {} as const;
 
-export const homecomingErrors = {} as const;
+export const homecomingErrors = {
+  homecomingNeedsHome: "Set the home location first.",
+} as const;

@@ -3,4 +3,6 @@ import type { Translation } from "@/i18n/translation";
 
 export const homecoming: Translation<typeof en.homecoming> = {};
 
-export const homecomingErrors: Translation<typeof en.homecomingErrors> = {};
+export const homecomingErrors: Translation<typeof en.homecomingErrors> = {
+  homecomingNeedsHome: "先に自宅の位置を設定してください。",
+};

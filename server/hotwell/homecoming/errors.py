@@ -1,0 +1,5 @@
+from hotwell.errors import ErrorCode
+
+
+class HomecomingErrorCode(ErrorCode):
+    HOMECOMING_NEEDS_HOME = "homecomingNeedsHome"
