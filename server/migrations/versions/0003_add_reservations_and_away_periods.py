@@ -66,9 +66,66 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("active"),
     )
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("heater_id", sa.Uuid(), nullable=False),
+        sa.Column("ready_at", sa.Time(), nullable=False),
+        sa.Column("repeat_daily", sa.Boolean(), nullable=False),
+        sa.Column("temp_c", sa.Integer(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("next_ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_ready_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_command_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "last_skip_reason",
+            sa.Enum(
+                "away",
+                "bathInUse",
+                "bathStateUnknown",
+                "cancelled",
+                "heaterFault",
+                "heaterOffline",
+                "notConfirmed",
+                "notEnoughHotWater",
+                "refused",
+                "tooLate",
+                name="skipreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["heater_id"],
+            ["heaters.id"],
+            name=op.f("fk_reservations_heater_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_command_id"],
+            ["commands.id"],
+            name=op.f("fk_reservations_last_command_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+    )
+    op.create_index(op.f("ix_reservations_heater_id"), "reservations", ["heater_id"], unique=False)
+    op.create_index(
+        op.f("ix_reservations_last_command_id"), "reservations", ["last_command_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reservations_next_run_at"), "reservations", ["next_run_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reservations_next_run_at"), table_name="reservations")
+    op.drop_index(op.f("ix_reservations_last_command_id"), table_name="reservations")
+    op.drop_index(op.f("ix_reservations_heater_id"), table_name="reservations")
+    op.drop_table("reservations")
     op.drop_index(
         "uq_away_periods_active", table_name="away_periods", postgresql_where=sa.text("active")
     )

@@ -1,6 +1,70 @@
 import type * as en from "@/i18n/en/reservations";
 import type { Translation } from "@/i18n/translation";
 
-export const reservations: Translation<typeof en.reservations> = {};
+export const reservations: Translation<typeof en.reservations> = {
+  title: "湯はり予約",
+  intro: "選んだ時刻にお風呂が沸き上がります。",
+  emptyTitle: "予約はまだありません",
+  empty: "時刻を選ぶと、スマートフォンの電源が切れていても自動で湯はりします。",
+  emptyReadOnly: "ご家族が予約すると、ここに表示されます。",
+  add: "予約を追加",
+  count: "{{count}} / {{max}}",
+  daily: "毎日",
+  once: "1回のみ",
+  level: "湯量{{level}}",
+  on: "オン",
+  off: "オフ",
+  toggle: "{{time}}の予約",
+  next: "次回：{{moment}}",
+  paused: "沸き上げ休止のため一時停止中",
+  pausedUntil: "一時停止中。次回は{{moment}}",
+  lastSkip: "{{moment}}：{{reason}}",
+  skipReason: {
+    away: "休止中のため見送りました",
+    bathInUse: "お風呂が運転中のため見送りました",
+    bathStateUnknown: "お風呂の状態が不明のため見送りました",
+    cancelled: "停止操作がありました",
+    heaterFault: "給湯機の異常のため見送りました",
+    heaterOffline: "給湯機がオフラインのため見送りました",
+    notConfirmed: "給湯機の応答がありませんでした",
+    notEnoughHotWater: "お湯が足りないため見送りました",
+    refused: "給湯機が受け付けませんでした",
+    tooLate: "時間内に始められず見送りました",
+  },
+  heaterOffline: "給湯機がオフラインです。予約時刻までに戻らない場合は湯はりを見送ります。",
+  panel: "湯はり予約はリモコンで設定してください。",
+  saved: "{{moment}}に予約しました",
+  savedPaused: "保存しました。休止期間中は湯はりしません。",
+  savedOff: "予約をオフにしました",
+  deleted: "予約を削除しました",
+  form: {
+    addTitle: "新しい予約",
+    editTitle: "予約の変更",
+    readyAt: "沸き上がり時刻",
+    readyHint: "{{moment}}に沸き上がります。湯はり開始は{{start}}ごろです。",
+    readyNowHint: "保存するとすぐに湯はりを始めます。",
+    pausedHint: "休止期間中は湯はりしません。",
+    late: "{{minutes}}分以内の時刻のため、沸き上がりが遅れる場合があります。",
+    repeat: "毎日くり返す",
+    repeatOn: "オフにするまで毎日湯はりします",
+    repeatOff: "1回湯はりすると自動でオフになります",
+    plugReminder: "浴槽の栓をしておいてください。留守中でも自動で湯はりします。",
+    save: "予約を保存",
+    saveAndEnable: "保存してオンにする",
+    delete: "予約を削除",
+  },
+  scald: {
+    title: "高温で予約しますか？",
+    confirm: "このまま予約",
+  },
+  deletion: {
+    title: "{{time}}の予約を削除しますか？",
+    message: "この時刻の湯はりは行われなくなります。ご家族の画面からも削除されます。",
+    confirm: "削除",
+  },
+};
 
-export const reservationsErrors: Translation<typeof en.reservationsErrors> = {};
+export const reservationsErrors: Translation<typeof en.reservationsErrors> = {
+  reservationLimitReached: "予約は3件までです。いずれかを変更または削除してください。",
+  reservationTimeOffStep: "21:00、21:15 のように15分単位で選んでください。",
+};

@@ -1,0 +1,1 @@
+from tests.support.control import run_jobs_at as run_jobs_at
