@@ -63,7 +63,9 @@ def calculate_panel_output_kw(solar_kw: float, solar_wm2: float) -> float:
 
 def calculate_shift_minutes(forecast: DayForecast, home: HomeProfile) -> int:
     """For a forecast that passes the thresholds, so the result is never 0."""
-    panel_share = min(1, calculate_panel_output_kw(home.solar_kw, forecast.solar_wm2) / home.input_kw)
+    panel_share = min(
+        1, calculate_panel_output_kw(home.solar_kw, forecast.solar_wm2) / home.input_kw
+    )
     reserve_l = max(home.morning_use_l * MORNING_USE_MARGIN, MIN_TANK_L_FOR_BATH)
     shifted_l = min(
         home.night_heating_l * MAX_SHIFTED_SHARE * panel_share, home.target_l - reserve_l
@@ -98,7 +100,10 @@ def _smooth_daytime_radiation(hourly_wm2: list[float | None]) -> dict[int, float
     """Average each hour with its neighbours, because a forecast's single hours are unreliable."""
     return {
         hour: fmean(
-            [(hourly_wm2[hour] or 0) if value is None else value for value in hourly_wm2[hour - 1 : hour + 2]],
+            [
+                (hourly_wm2[hour] or 0) if value is None else value
+                for value in hourly_wm2[hour - 1 : hour + 2]
+            ],
             _SMOOTHING_WEIGHTS,
         )
         for hour in range(DAYTIME_START_HOUR, DAYTIME_END_HOUR)

@@ -1,0 +1,60 @@
+"""Sends a plan's shift to its heater, and records the confirmation."""
+
+from contextlib import suppress
+from datetime import datetime
+
+from hotwell.adapters.models import HeaterStatus
+from hotwell.commands.lifecycle import list_open_commands
+from hotwell.commands.models import Command, CommandOrigin, CommandState
+from hotwell.commands.service import send_command
+from hotwell.errors import ConflictError
+from hotwell.heaters.models import Heater
+from hotwell.services import get_now
+from hotwell.sockets import publish_resource_change
+from hotwell.solar.due_heaters import run_for_online_heaters
+from hotwell.solar.models import SolarPlan
+from hotwell.solar.planning_time import RETRY_INTERVAL, get_night_end
+from hotwell.solar.plans import find_plan
+from hotwell.solar.schemas import PLAN_RESOURCE
+from hotwell_adapter.commands import CommandType, SetScheduleParams
+
+MAX_DELIVERY_ATTEMPTS = 4
+
+
+def deliver_solar_plans(now: datetime) -> None:
+    run_for_online_heaters(SolarPlan, SolarPlan.next_delivery_at, _deliver_plan, now)
+
+
+def _deliver_plan(heater: Heater, status: HeaterStatus, plan: SolarPlan) -> None:
+    now = get_now()
+    is_exhausted = plan.delivery_attempt_count >= MAX_DELIVERY_ATTEMPTS
+    if is_exhausted or not _is_delivery_useful(heater, status, plan, now):
+        plan.next_delivery_at = None
+        publish_resource_change(heater.id, PLAN_RESOURCE)
+        return
+    params = SetScheduleParams(solar_shift=plan.shift)
+    with suppress(ConflictError):
+        send_command(heater, CommandType.SET_SCHEDULE, params, origin=CommandOrigin.SOLAR)
+    plan.delivery_attempt_count += 1
+    plan.next_delivery_at = now + RETRY_INTERVAL
+
+
+def _is_delivery_useful(
+    heater: Heater, status: HeaterStatus, plan: SolarPlan, now: datetime
+) -> bool:
+    if plan.planned_shift_minutes > 0:
+        return now < get_night_end(plan.date, heater.zone)
+    # A shift of 0 minutes clears the one that the heater holds, or is about to hold.
+    return status.solar_shift is not None or any(
+        command.origin is CommandOrigin.SOLAR for command in list_open_commands(heater)
+    )
+
+
+def record_applied_plan(command: Command) -> None:
+    if command.origin is not CommandOrigin.SOLAR or command.state is not CommandState.DONE:
+        return
+    plan = find_plan(command.heater)
+    if plan and plan.shift == SetScheduleParams.model_validate(command.params).solar_shift:
+        plan.applied_at = command.updated_at
+        plan.next_delivery_at = None
+        publish_resource_change(command.heater_id, PLAN_RESOURCE)
