@@ -1,5 +1,6 @@
 """The 18:00 job: claims due heaters, fetches without a transaction, then plans each heater."""
 
+import logging
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
@@ -16,13 +17,14 @@ from hotwell.heaters.models import Heater
 from hotwell.services import get_services
 from hotwell.sockets import publish_resource_change
 from hotwell.solar import planning_time, plans
-from hotwell.solar.due_heaters import commit_or_log
 from hotwell.solar.forecast import Cell, DayForecast
 from hotwell.solar.models import ForecastCheck
 from hotwell.solar.planner import PlanOutcome, is_storm
 from hotwell.solar.schemas import PLAN_RESOURCE, STORM_RESOURCE
 from hotwell.solar.storm_reserve import end_reserve, start_reserve
 from hotwell_adapter.reports import HeatingState
+
+logger = logging.getLogger(__name__)
 
 MAX_CELLS_PER_REQUEST = 50
 # A claimed check that its process does not finish is due again after this time.
@@ -46,8 +48,7 @@ def check_forecasts(now: datetime) -> None:
             forecasts = _fetch_forecasts(batch, zone, now)
             for cell in batch:
                 for claim in claims_by_cell[cell]:
-                    with commit_or_log(claim.heater_id):
-                        _finish_check(claim, forecasts.get(cell), now)
+                    _commit_check(claim, forecasts.get(cell), now)
 
 
 def _claim_due_checks(now: datetime) -> dict[ZoneInfo, _ClaimsByCell]:
@@ -82,6 +83,15 @@ def _fetch_forecasts(cells: list[Cell], zone: ZoneInfo, now: datetime) -> dict[C
         return {}
     tomorrow = planning_time.get_tomorrow(now, zone)
     return get_services().forecast_source.fetch_forecasts(cells, tomorrow, zone)
+
+
+def _commit_check(claim: _Claim, forecast: DayForecast | None, now: datetime) -> None:
+    try:
+        _finish_check(claim, forecast, now)
+        db.session.commit()
+    except Exception:
+        db.session.rollback()
+        logger.exception("The forecast check failed for heater_id=%s", claim.heater_id)
 
 
 def _finish_check(claim: _Claim, forecast: DayForecast | None, now: datetime) -> None:

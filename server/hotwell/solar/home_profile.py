@@ -14,6 +14,8 @@ from hotwell.usage.queries import list_hourly_litres
 from hotwell_adapter import quantities
 
 HISTORY_DAYS = 14
+# A mean would let idle or partly recorded days hide a household's busy mornings.
+MORNING_USE_QUANTILE = 0.75
 # From the evening's plan to the end of night heating.
 _NIGHT_LENGTH_DAYS = 0.5
 
@@ -24,7 +26,9 @@ def estimate_home_profile(heater: Heater, status: HeaterStatus, now: datetime) -
         status.heating_mode or quantities.HeatingMode.MEDIUM,
         heater.tank_capacity_l or quantities.REFERENCE_CAPACITY_L,
     )
-    hourly_use_l = _calculate_usual_hourly_use(heater, now)
+    days = _list_recent_days(heater, now) or [[0] * 24]
+    hourly_use_l = [fmean(hour_litres) for hour_litres in zip(*days, strict=True)]
+    morning_uses_l = sorted(sum(litres[:DAYTIME_END_HOUR]) for litres in days)
     current_hour = now.astimezone(heater.zone).hour
     remaining_l = (
         target_l - sum(hourly_use_l[:current_hour])
@@ -38,18 +42,17 @@ def estimate_home_profile(heater: Heater, status: HeaterStatus, now: datetime) -
         input_kw=heater.adapter.input_kw or quantities.REFERENCE_INPUT_KW,
         target_l=target_l,
         night_heating_l=max(0, target_l - unheated_morning_l),
-        morning_use_l=sum(hourly_use_l[:DAYTIME_END_HOUR]),
+        morning_use_l=morning_uses_l[int(len(days) * MORNING_USE_QUANTILE)],
     )
 
 
-def _calculate_usual_hourly_use(heater: Heater, now: datetime) -> list[float]:
-    """Return mean litres by local hour over recent days at home; zeros without any."""
+def _list_recent_days(heater: Heater, now: datetime) -> list[list[int]]:
+    """Return litres by local hour for each recent day that is neither a gap nor away."""
     today = get_local_date(now, heater.zone)
     first, last = today - timedelta(days=HISTORY_DAYS), today - timedelta(days=1)
     away_dates = list_away_dates(heater, first, last)
-    days = [
+    return [
         litres
         for local_date, litres in list_hourly_litres(heater, first, last).items()
         if local_date not in away_dates
     ]
-    return [fmean(hour_litres) for hour_litres in zip(*days, strict=True)] or [0] * 24

@@ -2,10 +2,12 @@ import datetime as dt
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Select, select
 from sqlalchemy.orm import Mapped, mapped_column
 
+from hotwell.adapters.models import HeaterStatus
 from hotwell.database import Model
+from hotwell.heaters.models import Heater
 from hotwell.solar.forecast import DayForecast
 from hotwell.solar.planner import PlanOutcome
 from hotwell_adapter.commands import SolarShift
@@ -20,6 +22,16 @@ class HeaterRow(Model):
     heater_id: Mapped[UUID] = mapped_column(
         ForeignKey("heaters.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
     )
+
+    @classmethod
+    def select_online_heater_ids(cls) -> Select[UUID]:
+        """An offline heater's row stays due, and is handled as soon as the heater is online."""
+        return (
+            select(cls.heater_id)
+            .join(Heater)
+            .join(HeaterStatus, HeaterStatus.adapter_id == Heater.adapter_id)
+            .where(HeaterStatus.online)
+        )
 
 
 class ForecastCheck(HeaterRow):

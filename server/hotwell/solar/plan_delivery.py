@@ -4,29 +4,32 @@ from contextlib import suppress
 from datetime import datetime
 
 from hotwell.adapters.models import HeaterStatus
+from hotwell.commands.due_work import process_due_heaters
 from hotwell.commands.lifecycle import list_open_commands
 from hotwell.commands.models import Command, CommandOrigin, CommandState
 from hotwell.commands.service import send_command
 from hotwell.errors import ConflictError
 from hotwell.heaters.models import Heater
-from hotwell.services import get_now
 from hotwell.sockets import publish_resource_change
-from hotwell.solar.due_heaters import run_for_online_heaters
 from hotwell.solar.models import SolarPlan
+from hotwell.solar.planner import PlanOutcome
 from hotwell.solar.planning_time import RETRY_INTERVAL, get_night_end
 from hotwell.solar.plans import find_plan
 from hotwell.solar.schemas import PLAN_RESOURCE
-from hotwell_adapter.commands import CommandType, SetScheduleParams
+from hotwell_adapter.commands import CommandType, SetScheduleParams, SolarShift
 
 MAX_DELIVERY_ATTEMPTS = 4
 
 
 def deliver_solar_plans(now: datetime) -> None:
-    run_for_online_heaters(SolarPlan, SolarPlan.next_delivery_at, _deliver_plan, now)
+    due_ids = SolarPlan.select_online_heater_ids().where(SolarPlan.next_delivery_at <= now)
+    process_due_heaters(due_ids, _deliver_plan)
 
 
-def _deliver_plan(heater: Heater, status: HeaterStatus, plan: SolarPlan) -> None:
-    now = get_now()
+def _deliver_plan(heater: Heater, status: HeaterStatus, now: datetime) -> None:
+    plan = find_plan(heater)
+    if plan is None or plan.next_delivery_at is None or plan.next_delivery_at > now:
+        return
     is_exhausted = plan.delivery_attempt_count >= MAX_DELIVERY_ATTEMPTS
     if is_exhausted or not _is_delivery_useful(heater, status, plan, now):
         plan.next_delivery_at = None
@@ -45,9 +48,12 @@ def _is_delivery_useful(
     if plan.planned_shift_minutes > 0:
         return now < get_night_end(plan.date, heater.zone)
     # A shift of 0 minutes clears the one that the heater holds, or is about to hold.
-    return status.solar_shift is not None or any(
-        command.origin is CommandOrigin.SOLAR for command in list_open_commands(heater)
-    )
+    if any(command.origin is CommandOrigin.SOLAR for command in list_open_commands(heater)):
+        return True
+    if status.solar_shift is None:
+        return False
+    is_held_shift_past = SolarShift.model_validate(status.solar_shift).date < plan.date
+    return not (plan.outcome is PlanOutcome.PAUSED_FOR_AWAY and is_held_shift_past)
 
 
 def record_applied_plan(command: Command) -> None:

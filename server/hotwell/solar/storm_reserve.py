@@ -9,6 +9,7 @@ from datetime import datetime, timedelta
 from math import ceil
 
 from hotwell.adapters.models import HeaterStatus
+from hotwell.commands.due_work import process_due_heaters
 from hotwell.commands.lifecycle import list_open_commands
 from hotwell.commands.models import Command, CommandOrigin, CommandState, FailReason
 from hotwell.commands.service import send_command
@@ -16,9 +17,7 @@ from hotwell.database import db
 from hotwell.errors import ConflictError
 from hotwell.heaters.models import Heater
 from hotwell.local_time import convert_to_instant, get_local_date
-from hotwell.services import get_now
 from hotwell.sockets import publish_resource_change
-from hotwell.solar.due_heaters import run_for_online_heaters
 from hotwell.solar.models import StormReserve
 from hotwell.solar.planning_time import RETRY_INTERVAL, get_night_end, get_tomorrow
 from hotwell.solar.schemas import STORM_RESOURCE
@@ -58,11 +57,14 @@ def end_reserve(heater: Heater, now: datetime) -> None:
 
 
 def advance_storm_reserves(now: datetime) -> None:
-    run_for_online_heaters(StormReserve, StormReserve.next_action_at, _advance_reserve, now)
+    due_ids = StormReserve.select_online_heater_ids().where(StormReserve.next_action_at <= now)
+    process_due_heaters(due_ids, _advance_reserve)
 
 
-def _advance_reserve(heater: Heater, status: HeaterStatus, reserve: StormReserve) -> None:
-    now = get_now()
+def _advance_reserve(heater: Heater, status: HeaterStatus, now: datetime) -> None:
+    reserve = find_reserve(heater)
+    if reserve is None or reserve.next_action_at > now:
+        return
     reserve.next_action_at = now + RETRY_INTERVAL
     if any(command.origin is CommandOrigin.STORM for command in list_open_commands(heater)):
         return
