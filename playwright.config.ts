@@ -31,6 +31,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "*.screens.ts", timeout: 600_000 },
+    { name: "screenshots", testMatch: "*.screens.ts", timeout: 600_000, teardown: "sheets" },
+    { name: "sheets", testMatch: "*.teardown.ts", timeout: 600_000 },
   ],
 });

@@ -5,6 +5,7 @@ import { Icon } from "@/design-system/atoms/icon";
 import { Sheet } from "@/design-system/molecules/sheet";
 import { usePalette } from "@/design-system/theme";
 import { phoneSettings } from "../stand-ins/phone-settings";
+import "../stand-ins/font-scale";
 import { ClockSection } from "./clock-section";
 import { ForecastSection } from "./forecast-section";
 import { HeaterSection } from "./heater-section";

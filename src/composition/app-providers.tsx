@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useState } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -8,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import type { Container } from "@/composition/container";
+import { ErrorBoundary } from "@/composition/error-boundary";
 import { ContainerContext, useContainer } from "@/composition/use-container";
 import { useLanguage } from "@/composition/use-language";
 import { usePreferences } from "@/composition/use-stores";
@@ -16,6 +18,8 @@ import { HapticsContext } from "@/design-system/haptics";
 import { ToastProvider } from "@/design-system/molecules/toast";
 import { ThemeContext } from "@/design-system/theme";
 import { createI18n } from "@/i18n/create-i18n";
+
+void SplashScreen.preventAutoHideAsync();
 
 type Props = PropsWithChildren<{ container: Container }>;
 
@@ -29,7 +33,12 @@ export function AppProviders({ container, children }: Props): ReactElement | nul
     void container.services.scheduleBackgroundRefresh();
   }, [container]);
 
-  if (!isRestored || !(areFontsLoaded || fontError)) return null;
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return (
     <ContainerContext value={container}>
       <QueryClientProvider client={container.queryClient}>
@@ -46,7 +55,7 @@ export function AppProviders({ container, children }: Props): ReactElement | nul
 }
 
 function AppearanceProviders({ children }: PropsWithChildren): ReactElement {
-  const { device } = useContainer().services;
+  const { services, session } = useContainer();
   const language = useLanguage();
   const i18n = useMemo(() => createI18n(language), [language]);
   const systemTheme = useColorScheme() === "dark" ? "dark" : "light";
@@ -56,9 +65,11 @@ function AppearanceProviders({ children }: PropsWithChildren): ReactElement {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={theme}>
-        <HapticsContext value={device.playHaptic}>
+        <HapticsContext value={services.device.playHaptic}>
           <StatusBar style={theme === "dark" ? "light" : "dark"} />
-          <ToastProvider>{children}</ToastProvider>
+          <ErrorBoundary onRestart={session.deleteCachedData}>
+            <ToastProvider>{children}</ToastProvider>
+          </ErrorBoundary>
         </HapticsContext>
       </ThemeContext>
     </I18nextProvider>

@@ -20,6 +20,7 @@ export type SessionManager = {
   signOut(): Promise<void>;
   /** Ends the session on this phone only, and deletes what is cached for it. */
   clear(): Promise<void>;
+  deleteCachedData(): void;
   handleRejectedToken(token: string | null): Promise<void>;
 };
 
@@ -91,5 +92,5 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     await clear();
   }
 
-  return { restore, start, renew, signOut, clear, handleRejectedToken };
+  return { restore, start, renew, signOut, clear, deleteCachedData, handleRejectedToken };
 }

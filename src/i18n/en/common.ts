@@ -14,6 +14,11 @@ export const common = {
   unknown: "Unknown",
   offlineTitle: "You're offline",
   offlineSettings: "These are the settings last seen. You can change them when you reconnect.",
+  crash: {
+    title: "Hotwell ran into a problem",
+    message: "Your heater is not affected and keeps running as it was.",
+    restart: "Restart",
+  },
   outdatedTitle: "Couldn't update",
   cachedAt: "Showing what was saved at {{moment}}",
   litres: "{{value}} L",

@@ -17,6 +17,11 @@ export const common: Translation<typeof en.common> = {
   unknown: "不明",
   offlineTitle: "オフラインです",
   offlineSettings: "前回取得した設定です。接続が戻ると変更できます。",
+  crash: {
+    title: "問題が発生しました",
+    message: "給湯機には影響がなく、そのまま運転しています。",
+    restart: "再起動",
+  },
   outdatedTitle: "更新できませんでした",
   cachedAt: "{{moment}}時点の内容を表示しています",
   litres: "{{value}} L",
