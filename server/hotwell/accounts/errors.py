@@ -5,3 +5,4 @@ class AccountErrorCode(ErrorCode):
     EMAIL_TAKEN = "emailTaken"
     INVALID_CREDENTIALS = "invalidCredentials"
     INVALID_RESET_CODE = "invalidResetCode"
+    INCORRECT_PASSWORD = "incorrectPassword"

@@ -4,6 +4,7 @@ from hotwell.accounts import password_reset, service, sessions
 from hotwell.accounts.authentication import get_current_session, token_auth
 from hotwell.accounts.models import UserSession
 from hotwell.accounts.schemas import (
+    PasswordChange,
     ResetConfirmation,
     ResetRequest,
     SessionResponse,
@@ -17,6 +18,7 @@ from hotwell.rate_limits import enforce_rate_limit, limit_anonymous_requests
 
 SIGN_IN_LIMIT_PER_EMAIL = "10/5 minutes"
 RESET_LIMIT_PER_EMAIL = "5/hour"
+PASSWORD_CHANGE_LIMIT_PER_USER = "10/5 minutes"
 
 blueprint = APIBlueprint("accounts", __name__)
 
@@ -94,7 +96,18 @@ def get_user() -> UserResponse:
 @blueprint.output(UserResponse)
 def update_user(body: UserUpdate) -> UserResponse:
     user = get_current_session().user
-    user.display_name = body.display_name or user.display_name
-    user.language = body.language or user.language
+    service.update_user(user, body)
     db.session.commit()
     return UserResponse.model_validate(user)
+
+
+@blueprint.put("/me/password")
+@blueprint.auth_required(token_auth)
+@blueprint.input(PasswordChange, arg_name="body")
+@blueprint.output({}, status_code=204)
+def change_password(body: PasswordChange) -> str:
+    session = get_current_session()
+    enforce_rate_limit(PASSWORD_CHANGE_LIMIT_PER_USER, "password-change", session.user_id)
+    service.change_password(session, body)
+    db.session.commit()
+    return ""

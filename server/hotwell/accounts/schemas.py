@@ -39,6 +39,11 @@ class UserUpdate(CamelModel):
     language: Language | None = None
 
 
+class PasswordChange(CamelModel):
+    current_password: Password
+    new_password: NewPassword
+
+
 class UserResponse(CamelModel):
     id: UUID
     email: str

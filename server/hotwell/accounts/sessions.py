@@ -57,7 +57,7 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
 def reconnect_phones(user_id: UUID) -> None:
     """Close the user's sockets after commit. Each app reconnects, into its current rooms.
 
-    Call this after flushing any change to the user's memberships.
+    Call this after flushing or locking any membership of the user that changes.
     """
     _close_sockets(UserSession.user_id == user_id)
 

@@ -12,8 +12,11 @@ from hotwell.heaters.schemas import (
     HeaterUpdate,
     LinkRequest,
     StatusResponse,
+    TimezoneList,
 )
+from hotwell.heaters.timezones import describe_timezones
 from hotwell.rate_limits import enforce_rate_limit
+from hotwell.services import get_now
 
 LINK_LIMIT_PER_USER = "20/minute"
 
@@ -66,3 +69,10 @@ def update_heater(membership: Membership, body: HeaterUpdate) -> HeaterResponse:
 def get_status(membership: Membership) -> StatusResponse:
     status = db.session.get_one(HeaterStatus, membership.heater.adapter_id)
     return StatusResponse.from_status(membership.heater_id, status)
+
+
+@blueprint.get("/timezones")
+@blueprint.auth_required(token_auth)
+@blueprint.output(TimezoneList)
+def list_timezones() -> TimezoneList:
+    return TimezoneList(items=describe_timezones(get_now()))

@@ -2,8 +2,10 @@
 
 from hotwell_adapter import quantities
 from hotwell_adapter.camel_model import CamelModel
+from hotwell_adapter.reports import MAX_TANK_L
 
 MIN_TANK_L_FOR_BATH = 60
+MIN_TANK_CAPACITY_L = 50
 SCALD_TEMP_C = 44
 MAX_RESERVATION_COUNT = 3
 RESERVATION_STEP_MINUTES = 15
@@ -17,6 +19,8 @@ MAX_HOMECOMING_RADIUS_M = 10000
 
 class HeaterRules(CamelModel):
     min_tank_l_for_bath: int
+    min_tank_capacity_l: int
+    max_tank_capacity_l: int
     scald_temp_c: int
     min_bath_temp_c: int
     max_bath_temp_c: int
@@ -41,6 +45,8 @@ class HeaterRules(CamelModel):
 
 HEATER_RULES = HeaterRules(
     min_tank_l_for_bath=MIN_TANK_L_FOR_BATH,
+    min_tank_capacity_l=MIN_TANK_CAPACITY_L,
+    max_tank_capacity_l=MAX_TANK_L,
     scald_temp_c=SCALD_TEMP_C,
     min_bath_temp_c=quantities.MIN_BATH_TEMP_C,
     max_bath_temp_c=quantities.MAX_BATH_TEMP_C,

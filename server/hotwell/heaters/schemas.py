@@ -8,7 +8,13 @@ from hotwell.adapters.models import HeaterStatus
 from hotwell.adapters.schemas import AdapterId
 from hotwell.heaters.access import Permission, list_permissions
 from hotwell.heaters.models import Membership, Role
-from hotwell.heaters.rules import HEATER_RULES, MAX_SOLAR_KW, MIN_SOLAR_KW, HeaterRules
+from hotwell.heaters.rules import (
+    HEATER_RULES,
+    MAX_SOLAR_KW,
+    MIN_SOLAR_KW,
+    MIN_TANK_CAPACITY_L,
+    HeaterRules,
+)
 from hotwell.input_types import Name, Timezone
 from hotwell_adapter.camel_model import CamelModel
 from hotwell_adapter.commands import SolarShift
@@ -45,7 +51,7 @@ class HeaterUpdate(HomeLocation):
 
     name: Name | None = None
     timezone: Timezone | None = None
-    entered_capacity_l: Annotated[int, Field(ge=50, le=MAX_TANK_L)] | None = Field(
+    entered_capacity_l: Annotated[int, Field(ge=MIN_TANK_CAPACITY_L, le=MAX_TANK_L)] | None = Field(
         default=None, alias="tankCapacityL"
     )
     has_solar: bool | None = None
@@ -140,3 +146,12 @@ class StatusResponse(CamelModel):
             bath_state_since=status.bath_state_since,
             **{name: getattr(status, name) for name in Readings.model_fields},
         )
+
+
+class TimezoneResponse(CamelModel):
+    name: str
+    utc_offset_minutes: int
+
+
+class TimezoneList(CamelModel):
+    items: list[TimezoneResponse]

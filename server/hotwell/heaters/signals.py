@@ -24,3 +24,4 @@ member_removing = Signal(
     "Sent with the Membership as the sender, before it is deleted: on removal, on leaving and on "
     "deletion of the member's account. Not sent when the heater itself is deleted."
 )
+timezone_changing = Signal("Sent under the heater's lock, while `timezone` has its previous value.")

@@ -26,6 +26,7 @@ export const account = {
 } as const;
 
 export const accountErrors = {
+  incorrectPassword: "That isn't your current password.",
   emailTaken: "This e-mail already has an account. Sign in instead.",
   invalidCredentials: "That e-mail and password don't match. Try again or reset your password.",
   invalidResetCode: "That code is wrong or has expired. Check it, or ask for a new one.",

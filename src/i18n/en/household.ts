@@ -1,3 +1,92 @@
-export const household = {} as const;
+export const household = {
+  title: "Household",
+  you: "You",
+  role: {
+    owner: "Owner",
+    member: "Member",
+    watcher: "Watcher",
+  },
+  watcherControlsOn: "Watcher · controls on",
+  watcherControlsOff: "Watcher · controls off",
+  access: {
+    label: "Role",
+    member: "A member fills the bath, heats the tank and changes the household's settings.",
+    watcher: "A watcher sees when hot water is used and can get the daily watch-over report.",
+    operation: "Can operate the heater",
+    operationHint: "Fill the bath, heat the tank and see the home location",
+  },
+  ownControls: {
+    title: "My controls",
+    on: "Turn off to avoid a tap by accident",
+    off: "Hidden on every screen",
+    notGranted: "The owner has given you view-only access",
+    turnedOn: "Your controls are on",
+    turnedOff: "Your controls are off",
+  },
+  invite: {
+    title: "Invite by e-mail",
+    intro: "We'll e-mail them a code to join {{name}}. They don't need an account yet.",
+    email: "Their e-mail",
+    submit: "Send invitation",
+    done: "Invitation on its way to {{email}}",
+  },
+  invitation: {
+    title: "Invitation",
+    state: {
+      sending: "Sending",
+      sent: "Invited",
+      undeliverable: "Not delivered",
+      expired: "Expired",
+    },
+    detail: {
+      sending: "The e-mail is on its way. Its code works until {{moment}}.",
+      sent: "They haven't joined yet. Their code works until {{moment}}.",
+      undeliverable: "We couldn't deliver the e-mail. Check the address, or send it again.",
+      expired: "The code has expired. Send a new one to invite them again.",
+    },
+    resend: "Send a new code",
+    revoke: "Revoke invitation",
+    revoked: "Invitation revoked",
+    loadFailed: "Couldn't load invitations",
+  },
+  accept: {
+    open: "I have an invitation",
+    title: "Join a household",
+    heading: "Enter your code",
+    message: "It's in the e-mail that Hotwell sent when the heater's owner invited you.",
+    code: "Invitation code",
+    submit: "Join",
+    done: "You've joined {{name}}",
+  },
+  remove: {
+    open: "Remove from household",
+    title: "Remove {{name}}?",
+    access: "They lose access to {{name}} and its notifications straight away.",
+    kept: "They keep their account, and you can invite them again.",
+    confirm: "Remove",
+    done: "{{name}} was removed",
+  },
+  leave: {
+    open: "Leave household",
+    title: "Leave {{name}}?",
+    access: "You lose access to this heater and its notifications straight away.",
+    rejoin: "To come back, you'll need a new invitation from the owner.",
+    confirm: "Leave",
+    done: "You've left {{name}}",
+  },
+  switcher: {
+    title: "Your heaters",
+    hint: "Switch heater",
+    linkAnother: "Link another heater",
+  },
+} as const;
 
-export const householdErrors = {} as const;
+export const householdErrors = {
+  alreadyMember: "This person is already in your household.",
+  alreadyJoined: "You're already in this household.",
+  invitationUnknown: "That code isn't right. Check it against the latest invitation e-mail.",
+  invitationUsed: "That code has already been used. Ask the owner for a new invitation.",
+  invitationExpired: "That code has expired. Ask the owner to send a new one.",
+  ownerMembershipFixed: "The owner stays in the household until the heater is unlinked.",
+  notWatcher: "Only a watcher can turn their controls off.",
+} as const;

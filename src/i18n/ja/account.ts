@@ -29,6 +29,7 @@ export const account: Translation<typeof en.account> = {
 };
 
 export const accountErrors: Translation<typeof en.accountErrors> = {
+  incorrectPassword: "現在のパスワードが違います。",
   emailTaken: "このメールアドレスは登録済みです。ログインしてください。",
   invalidCredentials: "メールアドレスまたはパスワードが違います。",
   invalidResetCode: "コードが違うか、有効期限が切れています。確認するか、再送信してください。",
