@@ -19,6 +19,7 @@ export async function captureScreen(page: Page, name: string) {
   await page.waitForTimeout(SETTLE_MS);
   for (const { name: variant, theme, language, viewport, isAudited } of VARIANTS) {
     await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme: theme });
     await setFontScale(page, variant === "large-text" ? 2 : 1);
     await page.evaluate(
       (preferences) => globalThis.hotwellDev.container.preferencesStore.setState(preferences),

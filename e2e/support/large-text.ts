@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 // A browser has no system text size, so these functions imitate it.
 
-/** Reports `fontScale` to the layout, which reads it on its next render. */
+/** Reports `fontScale` to the layout. */
 export async function setFontScale(page: Page, fontScale: number) {
   await page.evaluate((value) => globalThis.setDevFontScale(value), fontScale);
 }

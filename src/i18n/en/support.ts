@@ -1,5 +1,6 @@
 export const support = {
   search: "Search questions or error codes",
+  searchShort: "Search",
   clearSearch: "Clear search",
   faultAction: "What to do",
   noMatch: {

@@ -3,6 +3,7 @@ import type { Translation } from "@/i18n/translation";
 
 export const support: Translation<typeof en.support> = {
   search: "質問やエラーコードを検索",
+  searchShort: "検索",
   clearSearch: "検索をクリア",
   faultAction: "対処方法を見る",
   noMatch: {

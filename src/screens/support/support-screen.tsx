@@ -12,6 +12,7 @@ import { EmptyState } from "@/design-system/molecules/empty-state";
 import { SectionLabel } from "@/design-system/molecules/list";
 import { SearchField } from "@/design-system/molecules/search-field";
 import { SPACING } from "@/design-system/tokens";
+import { useHasLargeText } from "@/design-system/use-compact-layout";
 import { searchFaq } from "@/domain/faq-search";
 import { QueryContent } from "@/screens/layout/query-content";
 import { TabPage } from "@/screens/layout/tab-page";
@@ -19,6 +20,7 @@ import { useFaq } from "@/screens/support/use-support-queries";
 
 export function SupportScreen(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const faq = useFaq();
   const [searchText, setSearchText] = useState("");
   const [openId, setOpenId] = useState<string | null>(null);
@@ -27,7 +29,7 @@ export function SupportScreen(): ReactElement {
   return (
     <TabPage title={t("common.tabs.support")} isScrollable={false}>
       <SearchField
-        label={t("support.search")}
+        label={t(hasLargeText ? "support.searchShort" : "support.search")}
         clearLabel={t("support.clearSearch")}
         value={searchText}
         onChange={setSearchText}

@@ -10,7 +10,7 @@
       :root { --page: #0F1317; --card: #1A2026; --line: #333C45; --text: #F7F8F9; --fill: #9A4217; --edge: #FFB585; --alert: #3A1D1B; }
     }
     html { font: -apple-system-body; }
-    body { max-width: 40rem; margin: 0 auto; padding: 0 0 3rem; background: var(--page); color: var(--text); font: 1rem/1.55 system-ui, sans-serif; }
+    body { max-width: 40rem; margin: 0 auto; padding: 0 0 3rem; background: var(--page); color: var(--text); font: 1rem/1.55 -apple-system, Roboto, Helvetica, sans-serif; }
     header, section { margin-bottom: 10px; padding: 18px; border-radius: 22px; background: var(--card); }
     header { padding-top: 36px; background: var(--fill); }
     section:first-of-type { background: var(--alert); }
