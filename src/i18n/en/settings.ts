@@ -2,7 +2,8 @@ export const settings = {
   notSet: "Not set",
   heater: {
     title: "Heater",
-    name: "Heater name",
+    name: "Name",
+    rename: "Rename the heater",
     model: "Model",
     serial: "Serial number",
     notReported: "Not reported by the heater",
@@ -47,6 +48,7 @@ export const settings = {
   },
   account: {
     title: "Account",
+    rename: "Change your name",
     changePassword: "Change password",
     currentPassword: "Current password",
     passwordIntro: "You stay signed in here. Your other phones are signed out.",

@@ -5,7 +5,8 @@ export const settings: Translation<typeof en.settings> = {
   notSet: "未設定",
   heater: {
     title: "給湯機",
-    name: "給湯機の名前",
+    name: "名前",
+    rename: "給湯機の名前を変更",
     model: "型番",
     serial: "製造番号",
     notReported: "給湯機から取得できません",
@@ -49,6 +50,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   account: {
     title: "アカウント",
+    rename: "お名前を変更",
     changePassword: "パスワードを変更",
     currentPassword: "現在のパスワード",
     passwordIntro: "この端末はログインしたままです。ほかの端末はログアウトされます。",

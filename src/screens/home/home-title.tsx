@@ -1,23 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/composition/use-formatter";
 import { useAvailability, useHeater, useStatusValue } from "@/composition/use-heater";
 import { useNow } from "@/composition/use-now";
+import { Button } from "@/design-system/atoms/button";
+import { Icon } from "@/design-system/atoms/icon";
 import { Row } from "@/design-system/atoms/stack";
 import { Text } from "@/design-system/atoms/text";
+import { Touchable } from "@/design-system/atoms/touchable";
 import { usePalette } from "@/design-system/theme";
+import { MIN_TOUCH_SIZE } from "@/design-system/tokens";
+import { hasPermission } from "@/domain/heater";
 
 // A healthy adapter reports every 60 s.
 const JUST_NOW_MS = 90_000;
 
 export function HomeTitle(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const heater = useHeater();
   return (
     <>
-      <Text role="heading" variant="title" numberOfLines={2}>
-        {useHeater().name}
-      </Text>
-      <UpdateTime />
+      <Touchable
+        accessibilityHint={t("household.switcher.hint")}
+        style={styles.switcher}
+        onPress={() => navigation.navigate("HeaterSwitcher")}
+      >
+        <Row gap={2}>
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {heater.name}
+          </Text>
+          <Icon name="expand-more" size={26} />
+        </Row>
+        <UpdateTime />
+      </Touchable>
+      {heater.tankCapacityL === null && hasPermission(heater, "administer") && (
+        <Row style={styles.capacityPrompt}>
+          <Button
+            variant="secondary"
+            isCompact
+            icon="water-drop"
+            label={t("settings.capacity.prompt")}
+            onPress={() => navigation.navigate("TankCapacity")}
+          />
+        </Row>
+      )}
     </>
   );
 }
@@ -53,4 +82,8 @@ function UpdateTime(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 } });
+const styles = StyleSheet.create({
+  switcher: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
+  capacityPrompt: { marginTop: 8 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

@@ -6,11 +6,9 @@ import { ErrorNotice } from "@/components/common/error-notice";
 import { FormField } from "@/components/common/form-field";
 import { useForm } from "@/components/common/use-form";
 import { AdapterIllustration } from "@/components/link/adapter-illustration";
-import { HEATER_LIST_KEY } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
 import { Button } from "@/design-system/atoms/button";
 import { useToast } from "@/design-system/molecules/toast";
-import type { Heater } from "@/domain/api-types";
 import {
   checkAdapterId,
   checkName,
@@ -18,6 +16,7 @@ import {
   normalizeAdapterId,
 } from "@/domain/input-rules";
 import type { Coordinates } from "@/domain/ports";
+import { addHeater } from "@/screens/household/heater-list";
 import { AdapterIdStep } from "@/screens/link/adapter-id-step";
 import { AdapterSearchStep } from "@/screens/link/adapter-search-step";
 import { HomeLocationPicker } from "@/screens/link/home-location-picker";
@@ -35,7 +34,8 @@ const PREVIOUS_STEPS: Record<LinkStep, LinkStep | null> = {
 export function LinkHeaterScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api, queryClient, sessionStore, services } = useContainer();
+  const container = useContainer();
+  const { api, services } = container;
   const showToast = useToast();
   const [step, setStep] = useState<LinkStep>("button");
   const [home, setHome] = useState<Coordinates | null>(null);
@@ -63,11 +63,7 @@ export function LinkHeaterScreen(): ReactElement {
         },
       }),
     onSuccess(heater) {
-      queryClient.setQueryData<Heater[]>(HEATER_LIST_KEY, (heaters = []) => [
-        ...heaters.filter(({ id }) => id !== heater.id),
-        heater,
-      ]);
-      sessionStore.setState({ selectedHeaterId: heater.id });
+      addHeater(container, heater);
       showToast(t("link.done", { name: heater.name }));
     },
   });
@@ -75,8 +71,14 @@ export function LinkHeaterScreen(): ReactElement {
   const previousStep = link.isSuccess ? null : PREVIOUS_STEPS[step];
   usePreventRemove(previousStep !== null, () => setStep(previousStep ?? step));
   useEffect(() => {
-    if (link.isSuccess) navigation.reset({ routes: [{ name: "Main" }] });
-  }, [link.isSuccess, navigation]);
+    if (link.data === undefined) return;
+    // Whether the heater reports its capacity is known only once it is linked.
+    const capacityRoutes = link.data.isCapacityReported ? [] : [{ name: "TankCapacity" as const }];
+    navigation.reset({
+      index: capacityRoutes.length,
+      routes: [{ name: "Main" }, ...capacityRoutes],
+    });
+  }, [link.data, navigation]);
 
   switch (step) {
     case "button":

@@ -16,11 +16,19 @@ export function LinkPromptScreen(): ReactElement {
   const name = useSession((state) => state.user?.displayName ?? "");
   const heaters = useHeaterList();
   const footer = heaters.data && (
-    <Button
-      icon="add-link"
-      label={t("link.prompt.start")}
-      onPress={() => navigation.navigate("LinkHeater")}
-    />
+    <>
+      <Button
+        icon="add-link"
+        label={t("link.prompt.start")}
+        onPress={() => navigation.navigate("LinkHeater")}
+      />
+      <Button
+        variant="secondary"
+        icon="mail-outline"
+        label={t("household.accept.open")}
+        onPress={() => navigation.navigate("AcceptInvitation")}
+      />
+    </>
   );
 
   return (
