@@ -33,7 +33,9 @@ def test_amount_is_the_smallest_that_restores_the_reserve(remaining_l, demand_l,
     assert choose_top_up(reading, demand_l, 74, 460) == expected_amount
 
 
-@pytest.mark.parametrize("state", [HeatingState.HEATING, HeatingState.EXTRA, HeatingState.STOPPED_AWAY, None])
+@pytest.mark.parametrize(
+    "state", [HeatingState.HEATING, HeatingState.EXTRA, HeatingState.STOPPED_AWAY, None]
+)
 def test_only_an_idle_heater_is_topped_up(state):
     assert choose_top_up(TankReading(0, state), 0, 74, 460) is None
 

@@ -1,1 +1,3 @@
-export const ADVICE_ROUTES = {};
+import { TariffScreen } from "@/screens/advice/tariff-screen";
+
+export const ADVICE_ROUTES = { Tariff: TariffScreen };
