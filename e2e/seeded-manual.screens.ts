@@ -9,5 +9,7 @@ test("the maker's PDF manual", async ({ phone, page, server }) => {
   await phone.openTab("Support");
   await phone.tap("Manual");
   await page.getByTitle("Maker's manual").waitFor();
+  // Chromium's PDF viewer has no event for its first paint.
+  await page.waitForTimeout(3000);
   await captureScreen(page, "support-manual-pdf");
 });

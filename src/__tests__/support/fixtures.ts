@@ -63,6 +63,8 @@ export function createHeater(overrides: Partial<Heater> = {}): Heater {
       reservationStepMinutes: 15,
       lateReservationWarningMinutes: 30,
       maxAwayDays: 14,
+      minTankCapacityL: 50,
+      maxTankCapacityL: 2000,
       minSolarKw: 0.5,
       maxSolarKw: 50,
       minHomecomingRadiusM: 300,
