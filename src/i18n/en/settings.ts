@@ -11,8 +11,8 @@ export const settings = {
   timezone: {
     title: "Time zone",
     intro: "Reservations, reports and days of usage follow this time zone.",
-    search: "Search for a city or region",
-    placeholder: "Tokyo",
+    search: "Search for a city",
+    clearSearch: "Clear the search",
     offset: "UTC{{offset}}",
     ofPhone: "This phone's",
     emptyTitle: "No match",

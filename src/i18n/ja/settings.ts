@@ -14,8 +14,8 @@ export const settings: Translation<typeof en.settings> = {
   timezone: {
     title: "タイムゾーン",
     intro: "予約、通知、使用量の日付は、このタイムゾーンに従います。",
-    search: "都市名・地域名をローマ字で検索",
-    placeholder: "Tokyo",
+    search: "都市名をローマ字で検索",
+    clearSearch: "検索をクリア",
     offset: "UTC{{offset}}",
     ofPhone: "この端末の設定",
     emptyTitle: "見つかりません",

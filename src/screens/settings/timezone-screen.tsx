@@ -8,8 +8,9 @@ import { OptionRow } from "@/components/settings/option-row";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
 import { Skeleton } from "@/design-system/atoms/skeleton";
+import { Text } from "@/design-system/atoms/text";
 import { EmptyState } from "@/design-system/molecules/empty-state";
-import { TextField } from "@/design-system/molecules/text-field";
+import { SearchField } from "@/design-system/molecules/search-field";
 import { usePalette } from "@/design-system/theme";
 import { RADII, SPACING } from "@/design-system/tokens";
 import {
@@ -32,14 +33,12 @@ export function TimezoneScreen(): ReactElement {
 
   return (
     <StackPage title={t("settings.timezone.title")} isScrollable={false}>
-      <TextField
+      <Text color="textSubtle">{t("settings.timezone.intro")}</Text>
+      <SearchField
         label={t("settings.timezone.search")}
-        placeholder={t("settings.timezone.placeholder")}
-        hint={t("settings.timezone.intro")}
+        clearLabel={t("settings.timezone.clearSearch")}
         value={search}
-        onChangeText={setSearch}
-        autoCorrect={false}
-        returnKeyType="search"
+        onChange={setSearch}
       />
       <QueryContent query={timezones} skeleton={<Skeleton height={420} />}>
         {({ items }) => <TimezoneList timezones={items} search={search} />}

@@ -51,3 +51,13 @@ test("skipping the location links the heater without one", async () => {
     { adapterId: "A4C138F02B7E", name: "Maple Street", timezone: "Asia/Tokyo" },
   ]);
 });
+
+test("linking asks for the tank size that the heater does not report", async () => {
+  const heater = createHeater({ tankCapacityL: null, isCapacityReported: false });
+  await openIdStep({ replies: { [PAIRING_ROUTE]: { state: "ready" }, "POST /heaters": heater } });
+  await submitId();
+  await typeText("Heater name", "Maple Street");
+  await pressButton("Continue");
+  await pressButton("Skip and finish");
+  expect(await screen.findByText(/doesn't report its tank size/)).toBeOnTheScreen();
+});
