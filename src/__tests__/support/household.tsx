@@ -34,6 +34,8 @@ export async function openSettings({
       ...replies,
     },
   });
+  // The Link prompt has a Settings button too, which disappears when the heater has loaded.
+  if (options.heater !== null) await screen.findByRole("tab", { name: "Home" });
   await pressButton("Settings");
   return app;
 }

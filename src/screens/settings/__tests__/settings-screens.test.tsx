@@ -89,3 +89,12 @@ test("deletion leaves no token or reading on the phone", async () => {
   expect(await container.services.tokenStore.readToken()).toBeNull();
   expect(container.liveStore.getState().statuses).toEqual({});
 });
+
+test("Settings leads back to Home when the first heater arrives while it is open", async () => {
+  const { server } = await openSettings({ heater: null });
+  server.replies["GET /heaters"] = { items: [createHeater()] };
+  await act(async () => server.socketHandlers.onConnectionChange(true));
+  await screen.findByText("Household");
+  await pressButton("Back");
+  expect(await screen.findByText("200 of 460 L")).toBeOnTheScreen();
+});
