@@ -49,9 +49,7 @@ def load_heating_runs(heater: Heater, first: date, last: date) -> Sequence[Heati
     start -= timedelta(hours=MAX_HEATING_RUN_HOURS)
     return db.session.scalars(
         select(HeatingRun)
-        .where(
-            HeatingRun.heater_id == heater.id, HeatingRun.started_at.between(start, end)
-        )
+        .where(HeatingRun.heater_id == heater.id, HeatingRun.started_at.between(start, end))
         .order_by(HeatingRun.started_at, HeatingRun.id)
     ).all()
 

@@ -1,0 +1,86 @@
+import logging
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import contains_eager
+
+from hotwell.adapters.models import HeaterStatus
+from hotwell.away.queries import is_paused_for_away
+from hotwell.database import db
+from hotwell.heaters.models import Heater
+from hotwell.local_time import find_next_occurrence, get_local_date
+from hotwell.notifications.service import Notification, NotificationKind
+from hotwell.sockets import publish_resource_change
+from hotwell.watch_over.delivery import Contact, group_recipients_by_heater, send_to_contacts
+from hotwell.watch_over.evidence import Evidence, decide_result, list_evidence_columns
+from hotwell.watch_over.messages import compose_report
+from hotwell.watch_over.models import WatchCheck, WatchSetting
+
+# The batch's heaters stay locked until it commits, which delays their reports.
+BATCH_SIZE = 50
+MAX_PUNCTUAL_DELAY = timedelta(minutes=10)
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class _DueCheck:
+    setting: WatchSetting
+    status: HeaterStatus
+    evidence: Evidence
+
+
+def run_due_checks(now: datetime) -> None:
+    """A check that fails stays due, and is tried again on the next run."""
+    failed_heater_ids: list[UUID] = []
+    while due_checks := _claim_due_checks(now, failed_heater_ids):
+        heater_ids = [due.setting.heater_id for due in due_checks]
+        recipients = group_recipients_by_heater(heater_ids)
+        for heater_id, due in zip(heater_ids, due_checks, strict=True):
+            try:
+                with db.session.begin_nested():
+                    _run_check(due, recipients[heater_id], now)
+            except Exception:
+                logger.exception("The watch-over check of heater_id=%s failed", heater_id)
+                failed_heater_ids.append(heater_id)
+        db.session.commit()
+
+
+def _claim_due_checks(now: datetime, excluded_heater_ids: list[UUID]) -> list[_DueCheck]:
+    rows = db.session.execute(
+        select(WatchSetting, HeaterStatus, *list_evidence_columns())
+        .join(WatchSetting.heater)
+        .join(HeaterStatus, HeaterStatus.adapter_id == Heater.adapter_id)
+        .options(contains_eager(WatchSetting.heater))
+        .where(WatchSetting.next_check_at <= now, Heater.id.not_in(excluded_heater_ids))
+        .order_by(WatchSetting.next_check_at)
+        .limit(BATCH_SIZE)
+        .with_for_update(of=[HeaterStatus, WatchSetting], skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    return [_DueCheck(setting, status, Evidence(*values)) for setting, status, *values in rows]
+
+
+def _run_check(due: _DueCheck, recipients: Sequence[Contact], now: datetime) -> None:
+    setting, heater, evidence = due.setting, due.setting.heater, due.evidence
+    local_date = get_local_date(evidence.window_end, heater.zone)
+    check = WatchCheck(
+        heater_id=heater.id,
+        scheduled_at=evidence.window_end,
+        date=local_date,
+        result=decide_result(evidence, heater, due.status),
+        last_use_at=evidence.last_use_at,
+        is_away=is_paused_for_away(heater, local_date),
+        is_late=now - evidence.window_end > MAX_PUNCTUAL_DELAY,
+    )
+    compose = partial(compose_report, heater, check, evidence, now)
+    route = f"Usage?date={local_date}"
+    send_to_contacts(Notification(NotificationKind.WATCH_OVER, heater, route, compose), recipients)
+    db.session.add(check)
+    setting.last_check_at = check.scheduled_at
+    setting.next_check_at = find_next_occurrence(setting.time, heater.zone, check.scheduled_at)
+    publish_resource_change(heater.id, "watch-setting")
