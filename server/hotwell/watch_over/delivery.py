@@ -17,7 +17,7 @@ from hotwell.notifications.service import (
     NotificationKind,
     UndeliveredPush,
     find_push_reachable_user_ids,
-    notify_users,
+    notify_recipients,
 )
 from hotwell.watch_over.models import WatchRecipient
 from hotwell.watch_over.schemas import WatchChannel
@@ -60,14 +60,17 @@ def group_recipients_by_heater(heater_ids: Iterable[UUID]) -> defaultdict[UUID, 
     return recipients
 
 
-def send_to_contacts(notification: Notification, contacts: Sequence[Contact]) -> None:
-    push_user_ids = [item.user.id for item in contacts if item.channel is WatchChannel.PUSH]
-    if push_user_ids:
-        notify_users(notification, push_user_ids)
-    heater_id = notification.heater.id if notification.heater else None
-    for contact in contacts:
-        if contact.channel is WatchChannel.EMAIL:
-            _send_mail(contact.user, heater_id, *notification.compose(contact.user.language))
+def send_notifications(deliveries: Sequence[tuple[Notification, Sequence[Contact]]]) -> None:
+    notify_recipients(
+        [
+            (notification, [item.user.id for item in contacts if item.channel is WatchChannel.PUSH])
+            for notification, contacts in deliveries
+        ]
+    )
+    for notification, contacts in deliveries:
+        heater_id = notification.heater.id if notification.heater else None
+        for user in (item.user for item in contacts if item.channel is WatchChannel.EMAIL):
+            _send_mail(user, heater_id, *notification.compose(user.language))
 
 
 def mail_undelivered_push(push: UndeliveredPush) -> None:

@@ -1,5 +1,4 @@
 import logging
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
@@ -15,7 +14,7 @@ from hotwell.heaters.models import Heater
 from hotwell.local_time import find_next_occurrence, get_local_date
 from hotwell.notifications.service import Notification, NotificationKind
 from hotwell.sockets import publish_resource_change
-from hotwell.watch_over.delivery import Contact, group_recipients_by_heater, send_to_contacts
+from hotwell.watch_over.delivery import group_recipients_by_heater, send_notifications
 from hotwell.watch_over.evidence import Evidence, decide_result, list_evidence_columns
 from hotwell.watch_over.messages import compose_report
 from hotwell.watch_over.models import WatchCheck, WatchSetting
@@ -38,15 +37,7 @@ def run_due_checks(now: datetime) -> None:
     """A check that fails stays due, and is tried again on the next run."""
     failed_heater_ids: list[UUID] = []
     while due_checks := _claim_due_checks(now, failed_heater_ids):
-        heater_ids = [due.setting.heater_id for due in due_checks]
-        recipients = group_recipients_by_heater(heater_ids)
-        for heater_id, due in zip(heater_ids, due_checks, strict=True):
-            try:
-                with db.session.begin_nested():
-                    _run_check(due, recipients[heater_id], now)
-            except Exception:
-                logger.exception("The watch-over check of heater_id=%s failed", heater_id)
-                failed_heater_ids.append(heater_id)
+        failed_heater_ids += _run_isolating_failures(due_checks, now)
         db.session.commit()
 
 
@@ -65,7 +56,26 @@ def _claim_due_checks(now: datetime, excluded_heater_ids: list[UUID]) -> list[_D
     return [_DueCheck(setting, status, Evidence(*values)) for setting, status, *values in rows]
 
 
-def _run_check(due: _DueCheck, recipients: Sequence[Contact], now: datetime) -> None:
+def _run_isolating_failures(due_checks: list[_DueCheck], now: datetime) -> list[UUID]:
+    """Run the checks together, or one by one if that fails. Return the heaters that failed."""
+    heater_ids = [due.setting.heater_id for due in due_checks]
+    try:
+        with db.session.begin_nested():
+            recipients = group_recipients_by_heater(heater_ids)
+            with db.session.no_autoflush:
+                reports = [_record_check(due, now) for due in due_checks]
+            send_notifications(
+                [(report, recipients[key]) for report, key in zip(reports, heater_ids, strict=True)]
+            )
+    except Exception:
+        if len(due_checks) > 1:
+            return [key for due in due_checks for key in _run_isolating_failures([due], now)]
+        logger.exception("The watch-over check of heater_id=%s failed", heater_ids[0])
+        return heater_ids
+    return []
+
+
+def _record_check(due: _DueCheck, now: datetime) -> Notification:
     setting, heater, evidence = due.setting, due.setting.heater, due.evidence
     local_date = get_local_date(evidence.window_end, heater.zone)
     check = WatchCheck(
@@ -77,10 +87,9 @@ def _run_check(due: _DueCheck, recipients: Sequence[Contact], now: datetime) -> 
         is_away=is_paused_for_away(heater, local_date),
         is_late=now - evidence.window_end > MAX_PUNCTUAL_DELAY,
     )
-    compose = partial(compose_report, heater, check, evidence, now)
-    route = f"Usage?date={local_date}"
-    send_to_contacts(Notification(NotificationKind.WATCH_OVER, heater, route, compose), recipients)
     db.session.add(check)
     setting.last_check_at = check.scheduled_at
     setting.next_check_at = find_next_occurrence(setting.time, heater.zone, check.scheduled_at)
     publish_resource_change(heater.id, "watch-setting")
+    compose = partial(compose_report, heater, check, evidence, now)
+    return Notification(NotificationKind.WATCH_OVER, heater, f"Usage?date={local_date}", compose)

@@ -16,7 +16,7 @@ from hotwell.localization import Language
 from hotwell.notifications.service import Notification, NotificationKind
 from hotwell.services import get_now
 from hotwell.sockets import publish_resource_change
-from hotwell.watch_over.delivery import list_contacts, send_to_contacts
+from hotwell.watch_over.delivery import list_contacts, send_notifications
 from hotwell.watch_over.messages import compose_no_recipient_notice, compose_stopped_notice
 from hotwell.watch_over.models import WatchCheck, WatchRecipient, WatchSetting
 from hotwell.watch_over.schemas import (
@@ -158,4 +158,4 @@ def _send_notice(
 ) -> None:
     users = db.session.scalars(select(User).where(User.id.in_(list(user_ids)))).all()
     notification = Notification(NotificationKind.WATCH_OVER, heater, "Automation", compose)
-    send_to_contacts(notification, list_contacts(users))
+    send_notifications([(notification, list_contacts(users))])

@@ -54,6 +54,7 @@ def test_missing_tank_reading_records_no_usage(household, clock, reading):
 
 def test_online_day_without_a_draw_is_zero_and_other_days_are_gaps(household, clock):
     go_offline(household, clock, "2027-01-12 20:00", "2027-01-14 04:00")
+    clock.advance(minutes=1)
     litres = list_values(household, "hotWaterL", "2027-01-10", "2027-01-15")
     assert litres == [None, 0, 0, None, 0, None]
 
