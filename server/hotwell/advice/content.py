@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass
 
 from hotwell.advice.schemas import ModeEvidence, MonthlyEffect, RecommendationKind
@@ -24,5 +25,10 @@ class AdviceText:
     def create_content(
         self, language: Language, effect: MonthlyEffect | None = None, **values: object
     ) -> AdviceContent:
-        title, body = (text.format_in(language, **values) for text in (self.title, self.body))
+        title, body = (format_text(text, language, **values) for text in (self.title, self.body))
         return AdviceContent(self.kind, title, body, effect)
+
+
+def format_text(text: LocalizedText, language: Language, **values: object) -> str:
+    """Keep a number of litres on one line with its unit."""
+    return re.sub(r"(?<=\d) L", "\N{NO-BREAK SPACE}L", text.format_in(language, **values))

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from statistics import fmean
 
-from hotwell.advice.content import AdviceContent, AdviceText
+from hotwell.advice.content import AdviceContent, AdviceText, format_text
 from hotwell.advice.estimates import Estimator
 from hotwell.advice.heating_mode import ModeAdvice, ModeCoverage, add_margin
 from hotwell.advice.schemas import EvidenceDay, ModeEvidence, ModeOption, RecommendationKind
@@ -94,7 +94,7 @@ class ModeDescriber:
             recommended=recommended,
             safer=self._describe_option(advice.safer, _SAFER_TITLE) if advice.safer else None,
         )
-        average = _AVERAGE.format_in(self.language, average_l=evidence.average_l)
+        average = format_text(_AVERAGE, self.language, average_l=evidence.average_l)
         return AdviceContent(
             RecommendationKind.HEAT_SETTING,
             recommended.title,
@@ -127,8 +127,8 @@ class ModeDescriber:
             effect = self.estimator.estimate_mode_change(current_target_l, coverage.target_l)
         return ModeOption(
             mode=coverage.mode,
-            title=title.format_in(self.language, **values),
-            body=body.format_in(self.language, **values),
+            title=format_text(title, self.language, **values),
+            body=format_text(body, self.language, **values),
             target_l=round(coverage.target_l),
             usable_l=int(coverage.usable_l),
             covered_day_count=coverage.covered_day_count,

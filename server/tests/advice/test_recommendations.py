@@ -35,8 +35,8 @@ def test_setting_states_its_evidence(household, record_days):
     assert (setting["suggestedMode"], setting["title"], setting["body"]) == (
         "medium",
         "Medium is enough for your home",
-        "You use about 202 L a day. Medium heats 276 L and would have covered all of your last "
-        "14 days.",
+        "You use about 202\u00a0L a day. Medium heats 276\u00a0L and would have covered "
+        "all of your last 14 days.",
     )
 
 
@@ -86,7 +86,7 @@ def test_heater_without_modes_gets_litres_for_the_wall_panel(app, record_days):
     household = create_household(app, LIMITED_DEVICE)
     record_days(household, create_days(*[200] * 7))
     setting = get_advice(household)["items"][0]
-    assert (setting["title"], setting["suggestedMode"]) == ("Heat about 230 L a night", None)
+    assert (setting["title"], setting["suggestedMode"]) == ("Heat about 230\u00a0L a night", None)
     assert "wall panel" in setting["body"]
 
 

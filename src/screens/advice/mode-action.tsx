@@ -6,6 +6,7 @@ import { Button } from "@/design-system/atoms/button";
 import { Icon } from "@/design-system/atoms/icon";
 import { Column, Row } from "@/design-system/atoms/stack";
 import { Text } from "@/design-system/atoms/text";
+import { useHasLargeText } from "@/design-system/use-compact-layout";
 import type { Schemas } from "@/domain/api-types";
 import { useEstimateText } from "@/screens/advice/use-estimate-text";
 
@@ -26,6 +27,7 @@ export function ModeAction({ option, isPrimary, progressLabel, ...props }: Props
   const { canOperate } = useHeater();
   const isLive = useAvailability() === "live";
   const isCurrent = useStatusValue((status) => status?.heatingMode === option.mode);
+  const hasLargeText = useHasLargeText();
   const describeEffect = useEstimateText(props.currency);
 
   if (isCurrent) {
@@ -40,7 +42,11 @@ export function ModeAction({ option, isPrimary, progressLabel, ...props }: Props
   return (
     <Row isSpread style={styles.row}>
       {estimate && (
-        <Column accessible gap={0} style={styles.estimate}>
+        <Column
+          accessible
+          gap={0}
+          style={[styles.estimate, !isPrimary && !hasLargeText && styles.wrapping]}
+        >
           <Text variant={isPrimary ? "figure" : "heading"}>{estimate.value}</Text>
           <Text variant="reading">{estimate.caption}</Text>
         </Column>
@@ -62,4 +68,5 @@ export function ModeAction({ option, isPrimary, progressLabel, ...props }: Props
 const styles = StyleSheet.create({
   row: { flexWrap: "wrap", alignItems: "flex-end" },
   estimate: { flexShrink: 1 },
+  wrapping: { flexGrow: 1, flexBasis: 150 },
 });

@@ -55,7 +55,7 @@ export function SettingCards({ setting, currency }: Props): ReactElement {
 
   return (
     <>
-      {evidence && canOperate && availability === "heaterOffline" && (
+      {evidence && canOperate && availability !== "phoneOffline" && (
         <UnavailableNotice availability={availability} />
       )}
       <Card accent="saving" style={styles.recommended}>
