@@ -8,6 +8,8 @@ export type BathSettings = { tempC: number | null; level: number | null };
 
 export type FillRefusal = "heaterFault" | "bathAlreadyFilling" | "notEnoughHotWater";
 
+export type ReheatRefusal = "heaterFault" | "bathAlreadyFilling" | "bathAlreadyReheating";
+
 export const DEFAULT_BATH_CHOICE: BathChoice = { tempC: 41, level: 6 };
 
 /** What a fill would use: the choice where the heater accepts one, else its own setting. */
@@ -74,4 +76,10 @@ export function findFillRefusal(rules: HeaterRules, status: HeaterStatus): FillR
   if (status.bathState === "filling") return "bathAlreadyFilling";
   const isTankLow = status.tankRemainingL !== null && status.tankRemainingL < rules.minTankLForBath;
   return isTankLow ? "notEnoughHotWater" : null;
+}
+
+export function findReheatRefusal(status: HeaterStatus | undefined): ReheatRefusal | null {
+  if (status?.bathState === "error") return "heaterFault";
+  if (status?.bathState === "filling") return "bathAlreadyFilling";
+  return status?.bathState === "reheating" ? "bathAlreadyReheating" : null;
 }

@@ -33,3 +33,15 @@ export function isBathCommand(command: Command): boolean {
 export function isLaterState(next: Command, current: Command | undefined): boolean {
   return current === undefined || STATE_RANKS[next.state] > STATE_RANKS[current.state];
 }
+
+/** `fetched` with the newer commands and later states of `live`, newest first. */
+export function mergeCommands(fetched: Command[], live: Command[]): Command[] {
+  const oldestSequence = fetched.at(-1)?.sequence ?? 0;
+  const commands = new Map(fetched.map((command) => [command.id, command]));
+  for (const command of live) {
+    if (command.sequence >= oldestSequence && isLaterState(command, commands.get(command.id))) {
+      commands.set(command.id, command);
+    }
+  }
+  return [...commands.values()].sort((first, second) => second.sequence - first.sequence);
+}

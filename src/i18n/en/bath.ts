@@ -18,12 +18,20 @@ export const bath = {
     temperature: "Use the wall panel to change the temperature.",
     level: "Use the wall panel to change the water level.",
     both: "Use the wall panel to change the temperature and water level.",
+    reheat: "Use the wall panel to reheat the bath.",
     setting: "Wall panel setting",
   },
   plugReminder: "Check the plug is in and nobody is in the bath.",
   shortage:
     "This bath needs more than the {{remainingL}} L in the tank, so it may stop early or run cool.",
   unknownLitres: "The tank isn't reporting how much is left, so the bath may run cool.",
+  addHeat: "Add extra heating",
+  reheat: {
+    title: "Reheat bath",
+    subtitle: "Warms the water already in the bath, to the temperature last set.",
+    reminder: "Check the water covers the bath's inlet. Hot water comes out there, so keep clear.",
+    submit: "Reheat now",
+  },
   confirm: {
     scaldTitle: "{{tempC}} °C can scald",
     scald: "Children and older people are most at risk. Test the water before anyone gets in.",

@@ -58,5 +58,11 @@ export const home = {
       heating: "{{mode}} · on",
     },
   },
+  nextBath: {
+    label: "Next bath",
+    none: "None set",
+    paused: "Paused",
+  },
+  reserve: "Reserve",
   viewOnly: "You can watch this heater, but not operate it.",
 } as const;

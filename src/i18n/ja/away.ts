@@ -1,7 +1,72 @@
 import type * as en from "@/i18n/en/away";
 import type { Translation } from "@/i18n/translation";
 
-export const away: Translation<typeof en.away> = {};
+export const away: Translation<typeof en.away> = {
+  title: "留守休止",
+  dates: "{{start}}〜{{end}}",
+  until: "{{date}}まで",
+  phase: {
+    scheduled: "休止を予定しています",
+    stopping: "休止しています…",
+    stopWaiting: "まだ休止していません",
+    stopped: "沸き上げ休止中",
+    stopFailed: "休止できませんでした",
+    notStopped: "休止を確認できません",
+    resuming: "再開しています…",
+    resumeWaiting: "再開はまだ確認できていません",
+    resumeFailed: "再開できませんでした",
+    resumed: "休止は今日までです",
+  },
+  lastSeenStopped: "最後の受信時は休止中",
+  daysLeft_other: "日後に帰宅",
+  daysToGo_other: "日後に出発",
+  welcomeBack: "今日帰宅",
+  cancelledTitle: "解除しました",
+  notice: {
+    scheduled: "{{moment}}に沸き上げを休止します。",
+    stopWaiting: "給湯機がオフラインです。接続が戻りしだい休止します。",
+    resumeWaiting: "給湯機がオフラインです。接続が戻りしだい再開します。",
+    notStopped: "給湯機が休止中ではないようです。リモコンで操作された可能性があります。",
+    resumed: "帰宅前に湯はりしないよう、予約は今日いっぱい停止しています。",
+  },
+  panelStop: {
+    title: "給湯機側で沸き上げを休止中です",
+    message: "再開はリモコンで操作してください。",
+  },
+  effects: {
+    returnTitle: "帰宅日にはお湯が使えます",
+    return: "{{date}}の未明に沸き上げを再開",
+    reservations: { current: "予約は一時停止中", upcoming: "予約は一時停止します" },
+    resume_other: "毎日の予約{{count}}件は{{date}}に再開",
+    noBaths: "予約の湯はりは{{date}}から",
+    solar: { current: "太陽光連携は一時停止中", upcoming: "太陽光連携は一時停止します" },
+  },
+  form: {
+    intro: "留守の間の沸き上げを止めて節電します。最長{{days}}日間です。",
+    start: "出発日",
+    end: "帰宅日",
+    startHint: "夜間の沸き上げが終わった7:00に休止します。",
+    startTodayHint: "すぐに休止します（7:00より前は7:00から）。",
+    heaterOffline: "給湯機がオフラインです。接続が戻ってから休止を送信します。",
+    save: "休止を設定",
+    keep: "日程を変更しない",
+  },
+  edit: "日程を変更",
+  cancel: "休止を解除",
+  finish: "帰宅しました",
+  confirm: {
+    title: "休止を解除しますか？",
+    scheduled: "沸き上げと予約はこれまでどおり続きます。",
+    started: "沸き上げが通常に戻り、予約の湯はりも今日から再開します。",
+    submit: "解除する",
+    keep: "休止を続ける",
+  },
+  saved: "休止を設定しました",
+  cancelled: "休止を解除しました",
+  emptyTitle: "休止の予定はありません",
+  emptyReadOnly: "ご家族が沸き上げを休止すると、ここに表示されます。",
+  panel: "留守中の休止はリモコンで設定してください。",
+};
 
 export const awayErrors: Translation<typeof en.awayErrors> = {
   awayStartInPast: "過去の日付です。今日以降を選んでください。",

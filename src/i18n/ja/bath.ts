@@ -21,11 +21,20 @@ export const bath: Translation<typeof en.bath> = {
     temperature: "温度はリモコンで変更してください。",
     level: "湯量はリモコンで変更してください。",
     both: "温度と湯量はリモコンで変更してください。",
+    reheat: "追いだきはリモコンで操作してください。",
     setting: "リモコンの設定",
   },
   plugReminder: "浴槽の栓をして、人が入っていないことを確認してください。",
   shortage: "タンクの残り {{remainingL}} L では足りず、途中で止まるかぬるくなる場合があります。",
   unknownLitres: "残り湯量が不明のため、ぬるくなる場合があります。",
+  addHeat: "沸き増しする",
+  reheat: {
+    title: "追いだき",
+    subtitle: "浴槽のお湯を、前回の設定温度まで温め直します。",
+    reminder:
+      "お湯が循環口より上にあることを確認してください。熱いお湯が出るため、循環口には近づかないでください。",
+    submit: "追いだきを始める",
+  },
   confirm: {
     scaldTitle: "{{tempC}}℃はやけどの危険があります",
     scald: "お子さまやご高齢の方は特にご注意ください。入る前に湯温を確かめてください。",

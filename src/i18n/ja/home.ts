@@ -60,5 +60,11 @@ export const home: Translation<typeof en.home> = {
       heating: "{{mode}}・運転中",
     },
   },
+  nextBath: {
+    label: "次の予約",
+    none: "予約なし",
+    paused: "一時停止中",
+  },
+  reserve: "予約",
   viewOnly: "この給湯機は閲覧のみ可能です。",
 };

@@ -34,6 +34,7 @@ export const reservations: Translation<typeof en.reservations> = {
   heaterOffline: "給湯機がオフラインです。予約時刻までに戻らない場合は湯はりを見送ります。",
   panel: "湯はり予約はリモコンで設定してください。",
   saved: "{{moment}}に予約しました",
+  savedLate: "{{moment}}に予約しました。沸き上がりが遅れる場合があります。",
   savedPaused: "保存しました。休止期間中は湯はりしません。",
   savedOff: "予約をオフにしました",
   deleted: "予約を削除しました",

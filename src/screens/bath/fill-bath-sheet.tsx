@@ -9,8 +9,10 @@ import { Notice } from "@/design-system/molecules/notice";
 import { isBathFull } from "@/domain/bath";
 import { hasCapability } from "@/domain/heater";
 import { FillBathForm } from "@/screens/bath/fill-bath-form";
+import { ReheatButton } from "@/screens/bath/reheat-button";
 import { StopBathButton } from "@/screens/bath/stop-bath-button";
 import { useCommand } from "@/screens/hooks/use-command";
+import { CommandSheet } from "@/screens/layout/command-sheet";
 import { SheetPage } from "@/screens/layout/sheet-page";
 
 export function FillBathSheet(): ReactElement {
@@ -22,6 +24,7 @@ export function FillBathSheet(): ReactElement {
   const fill = useCommand();
   const [isRefilling, setIsRefilling] = useState(false);
   const canControl = heater.canOperate && hasCapability(heater, "fillBath");
+  const canReheat = hasCapability(heater, "reheatBath");
   const state = status?.bathState;
   const showsProgress =
     state === "filling" || ((state === "keepingWarm" || state === "reheating") && !isRefilling);
@@ -36,6 +39,13 @@ export function FillBathSheet(): ReactElement {
           isStale={availability !== "live"}
         />
         <UnavailableNotice availability={availability} />
+        {canControl &&
+          state === "keepingWarm" &&
+          (canReheat ? (
+            <ReheatButton variant="primary" />
+          ) : (
+            <Notice icon="dialpad" message={t("bath.panel.reheat")} />
+          ))}
         {canControl && <StopBathButton />}
         {canControl && isBathFull(status) && (
           <Button
@@ -48,12 +58,11 @@ export function FillBathSheet(): ReactElement {
     );
   }
   return (
-    <SheetPage title={t("bath.fill")}>
-      {canControl ? (
-        <FillBathForm fill={fill} onFilling={() => setIsRefilling(false)} />
-      ) : (
-        <Notice message={t(heater.canOperate ? "bath.panel.fill" : "home.viewOnly")} />
+    <CommandSheet title={t("bath.fill")} capability="fillBath" panelMessage={t("bath.panel.fill")}>
+      <FillBathForm fill={fill} onFilling={() => setIsRefilling(false)} />
+      {canReheat && state === "off" && fill.progressLabel === undefined && (
+        <ReheatButton variant="plain" />
       )}
-    </SheetPage>
+    </CommandSheet>
   );
 }
