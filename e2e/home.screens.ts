@@ -1,4 +1,5 @@
 import { captureScreen } from "./support/capture";
+import { addReservation } from "./support/control";
 import { test } from "./support/fixtures";
 
 test.beforeEach(async ({ phone, household }) => {
@@ -7,6 +8,7 @@ test.beforeEach(async ({ phone, household }) => {
 });
 
 test("home states", async ({ page, context, household }) => {
+  await addReservation(household);
   await captureScreen(page, "home-idle");
   await household.changeAdapter({ bathState: "filling", bathFillPct: 60 });
   await captureScreen(page, "home-filling");

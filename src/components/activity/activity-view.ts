@@ -44,7 +44,8 @@ function describeParams(
   { formatDate, formatDuration }: Formatter,
   { params }: Command,
 ): string | undefined {
-  if ("tempC" in params) return describeBathSettings(t, params) || undefined;
+  if ("tempC" in params)
+    return describeBathSettings(t, { tempC: params.tempC, level: params.level }) || undefined;
   if ("amount" in params) return t(`heating.extra.amount.${params.amount}`);
   if ("end" in params) return t("away.until", { date: formatDate(params.end) });
   if (params.heatingMode) return t(`home.heating.mode.${params.heatingMode}`);

@@ -27,7 +27,7 @@ type Props<Value> = {
   options: LevelOption<Value>[];
   value: Value | null;
   isDisabled: boolean;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 /** A choice between amounts of hot water, each drawn as a tank. */

@@ -47,6 +47,11 @@ export function AwayForm({ savedDates, onClose }: Props): ReactElement {
   });
   const { start, end } = form.values;
 
+  function changeStart(date: string): void {
+    const isAfterReturn = date > end;
+    void form.setValues({ start: date, end: isAfterReturn ? date : end });
+  }
+
   const footer = (
     <>
       {!canReachServer && <UnavailableNotice availability={availability} />}
@@ -75,7 +80,7 @@ export function AwayForm({ savedDates, onClose }: Props): ReactElement {
         minimumDate={today}
         hint={t(start === today ? "away.form.startTodayHint" : "away.form.startHint")}
         error={form.errors.start}
-        onChange={(date) => void form.setValues({ start: date, end: end < date ? date : end })}
+        onChange={changeStart}
       />
       <DateTimeField
         mode="date"

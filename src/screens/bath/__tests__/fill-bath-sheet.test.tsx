@@ -56,3 +56,9 @@ test("the last temperature is remembered", async () => {
   await pressButton("Fill at 40 °C");
   expect(container.preferencesStore.getState().lastBath).toEqual({ tempC: 40, level: 6 });
 });
+
+test.each([40, 65, null])("tankRemainingL=%p offers extra heating", async (tankRemainingL) => {
+  await openSheet({ tankRemainingL });
+  await pressButton("Add extra heating");
+  expect(screen.getByRole("button", { name: "Heat 100 L now" })).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
+import { createReservation, VIEW_ONLY_HEATER } from "@/__tests__/support/control-fixtures";
 import { createStatus } from "@/__tests__/support/fixtures";
-import { renderApp } from "@/__tests__/support/render-app";
+import { HEATER_PATH, renderApp } from "@/__tests__/support/render-app";
 
 async function renderHome(options) {
   const app = await renderApp(options);
@@ -35,4 +36,26 @@ test("an offline heater disables Fill bath", async () => {
   const { emitStatus } = await renderHome();
   await emitStatus({ online: false });
   expect(screen.getByRole("button", { name: "Fill bath" })).toBeDisabled();
+});
+
+test.each([
+  ["None set", []],
+  ["Paused", [{ isPaused: true }]],
+  ["Today 21:00", [{ nextReadyAt: "2027-01-11T21:45:00Z" }, {}, { nextReadyAt: null }]],
+])("the next bath is %s for reservations %j", async (expectedText, overrides) => {
+  const items = overrides.map((item) => createReservation(item));
+  await renderHome({ replies: { [`GET ${HEATER_PATH}/reservations`]: { items } } });
+  expect(await screen.findByLabelText(`Next bath, ${expectedText}`)).toBeOnTheScreen();
+});
+
+test("an offline heater can still be reserved", async () => {
+  const { emitStatus } = await renderHome();
+  await emitStatus({ online: false });
+  expect(screen.getByRole("button", { name: "Reserve" })).toBeEnabled();
+});
+
+test("a watcher who cannot operate sees no control", async () => {
+  await renderHome({ heater: VIEW_ONLY_HEATER });
+  const name = /Fill bath|Reserve|Extra heating|Away stop|^Heating/;
+  expect(screen.queryAllByRole("button", { name })).toEqual([]);
 });
