@@ -3,10 +3,14 @@ import { connectivity } from "@/infrastructure/connectivity";
 import { device } from "@/infrastructure/device";
 import type { Services } from "@/infrastructure/services";
 import { DEV_SERVER_URL } from "./dev-server";
+import { FakePushGateway } from "./FakePushGateway";
 import { getServerNow } from "./stand-ins/clock";
 import { FakeDateTimePicker } from "./stand-ins/fake-date-time-picker";
 import { fakeDocuments } from "./stand-ins/fake-documents";
+import { fakeGeofencing } from "./stand-ins/fake-geofencing";
 import { FakeHomeMap, SAMPLE_POSITION } from "./stand-ins/fake-home-map";
+import { subscribeToFakeLinks } from "./stand-ins/fake-links";
+import { fakeNotifications } from "./stand-ins/fake-notifications";
 import { FakeQrScanner } from "./stand-ins/fake-qr-scanner";
 import { downloadFile } from "./stand-ins/file-download";
 import { phoneSettings } from "./stand-ins/phone-settings";
@@ -31,6 +35,10 @@ export const devServices: Services = {
     getCurrentPosition: async () =>
       phoneSettings.getState().isLocationAllowed ? SAMPLE_POSITION : null,
   },
+  geofencing: fakeGeofencing,
+  notifications: fakeNotifications,
+  createPushGateway: (api) => new FakePushGateway(api),
+  subscribeToLinks: subscribeToFakeLinks,
   camera: {
     requestPermission: async () =>
       phoneSettings.getState().isCameraAllowed ? "granted" : "blocked",

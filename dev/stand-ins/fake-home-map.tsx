@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import Svg, { G, Line } from "react-native-svg";
+import { RadiusCircle } from "@/components/homecoming/radius-circle";
 import { Icon } from "@/design-system/atoms/icon";
 import { usePalette } from "@/design-system/theme";
 import type { Coordinates, HomeMapProps } from "@/domain/ports";
@@ -9,7 +10,7 @@ export const SAMPLE_POSITION: Coordinates = { latitude: 35.6467, longitude: 139.
 
 const STREET_OFFSETS = Array.from({ length: 24 }, (_, index) => index * 52 - 400);
 
-export function FakeHomeMap({ pin, color, onPick }: HomeMapProps): ReactElement {
+export function FakeHomeMap({ pin, radiusM, color, onPick }: HomeMapProps): ReactElement {
   const palette = usePalette();
   return (
     <Pressable
@@ -28,7 +29,12 @@ export function FakeHomeMap({ pin, color, onPick }: HomeMapProps): ReactElement 
           ))}
         </G>
       </Svg>
-      {pin && <Icon name="location-pin" size={44} color={color} />}
+      {pin &&
+        (radiusM ? (
+          <RadiusCircle radiusM={radiusM} />
+        ) : (
+          <Icon name="location-pin" size={44} color={color} />
+        ))}
     </Pressable>
   );
 }

@@ -5,11 +5,16 @@ import type {
   CameraService,
   Connectivity,
   Device,
+  GeofencingService,
   HomeMapProps,
   LocationService,
+  NotificationService,
+  PushGateway,
   QrScannerProps,
+  SubscribeToLinks,
   TokenStore,
 } from "@/domain/ports";
+import type { ApiClient } from "@/infrastructure/api/client";
 import type { DocumentServices } from "@/infrastructure/document-services";
 
 /** Everything that needs a phone. The entry point supplies it. */
@@ -19,6 +24,10 @@ export type Services = {
   tokenStore: TokenStore;
   connectivity: Connectivity;
   location: LocationService;
+  geofencing: GeofencingService;
+  notifications: NotificationService;
+  createPushGateway(api: ApiClient): PushGateway;
+  subscribeToLinks: SubscribeToLinks;
   camera: CameraService;
   scheduleBackgroundRefresh(): Promise<void>;
   shareFile: ShareFile;

@@ -1,7 +1,13 @@
+import { useGeofenceRegistration } from "@/composition/use-geofences";
+import { useLanguageSync } from "@/composition/use-language-sync";
 import { useLiveUpdates } from "@/composition/use-live-updates";
+import { usePushLifecycle } from "@/composition/use-push";
 
-/** Work that runs for as long as the app is open. It can navigate, and renders nothing. */
+/** Work that runs for as long as the app is open. */
 export function AppEffects(): null {
   useLiveUpdates();
+  useLanguageSync();
+  usePushLifecycle();
+  useGeofenceRegistration();
   return null;
 }

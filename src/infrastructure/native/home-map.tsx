@@ -1,14 +1,29 @@
-import Mapbox, { Camera, CircleLayer, MapView, ShapeSource } from "@rnmapbox/maps";
+import Mapbox, {
+  Camera,
+  CircleLayer,
+  FillLayer,
+  LineLayer,
+  MapView,
+  ShapeSource,
+} from "@rnmapbox/maps";
 import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { calculateCircleBounds, calculateCircleRing } from "@/domain/geodesy";
 import type { HomeMapProps } from "@/domain/ports";
 
 const WORLD_ZOOM = 1;
 const STREET_ZOOM = 14;
+const CIRCLE_PADDING = { paddingTop: 10, paddingBottom: 10, paddingLeft: 10, paddingRight: 10 };
 
 export const MAPBOX_TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN || null;
 
-export function HomeMap({ pin, color, isDark, onPick }: HomeMapProps): ReactElement | null {
+export function HomeMap({
+  pin,
+  radiusM,
+  color,
+  isDark,
+  onPick,
+}: HomeMapProps): ReactElement | null {
   const [isReady, setIsReady] = useState(false);
   // Android crashes if a map mounts before the token is set.
   useEffect(() => {
@@ -34,7 +49,24 @@ export function HomeMap({ pin, color, isDark, onPick }: HomeMapProps): ReactElem
         onPick?.({ latitude, longitude });
       }}
     >
-      <Camera centerCoordinate={center} zoomLevel={pin ? STREET_ZOOM : WORLD_ZOOM} />
+      {pin && radiusM ? (
+        <>
+          <Camera
+            bounds={calculateCircleBounds(pin, radiusM)}
+            padding={CIRCLE_PADDING}
+            animationDuration={200}
+          />
+          <ShapeSource
+            id="radius"
+            shape={{ type: "Polygon", coordinates: [calculateCircleRing(pin, radiusM)] }}
+          >
+            <FillLayer id="radius-fill" style={{ fillColor: color, fillOpacity: 0.2 }} />
+            <LineLayer id="radius-edge" style={{ lineColor: color, lineWidth: 2 }} />
+          </ShapeSource>
+        </>
+      ) : (
+        <Camera centerCoordinate={center} zoomLevel={pin ? STREET_ZOOM : WORLD_ZOOM} />
+      )}
       {center && (
         <ShapeSource id="home" shape={{ type: "Point", coordinates: center }}>
           <CircleLayer id="home-pin" style={{ circleRadius: 9, circleColor: color }} />

@@ -1,1 +1,3 @@
-export const NOTIFICATION_ROUTES = {};
+import { NotificationsScreen } from "@/screens/notifications/notifications-screen";
+
+export const NOTIFICATION_ROUTES = { Notifications: NotificationsScreen };
