@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSurfaceColor } from "@/design-system/surface";
 import { usePalette } from "@/design-system/theme";
 import { type Accent, RADII, SPACING } from "@/design-system/tokens";
@@ -10,7 +10,7 @@ export function Card({ accent, style, ...props }: ViewProps & { accent?: Accent 
   return (
     <View
       style={[
-        { padding: SPACING.gutter, gap: SPACING.gap, borderRadius: RADII.card },
+        styles.card,
         { backgroundColor: accent ? palette.fill[accent] : surfaceColor },
         style,
       ]}
@@ -18,3 +18,7 @@ export function Card({ accent, style, ...props }: ViewProps & { accent?: Accent 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.gutter, gap: SPACING.gap, borderRadius: RADII.card },
+});
