@@ -1,4 +1,92 @@
-export const usage = {} as const;
+export const usage = {
+  period: "Period",
+  kind: {
+    day: "Day",
+    week: "Week",
+    month: "Month",
+  },
+  previous: {
+    day: "Previous day",
+    week: "Previous week",
+    month: "Previous month",
+  },
+  next: {
+    day: "Next day",
+    week: "Next week",
+    month: "Next month",
+  },
+  pattern: {
+    day: "EEEE d MMMM",
+    month: "MMMM yyyy",
+    weekInMonth: {
+      start: "d",
+      end: "d MMMM",
+    },
+    weekAcrossMonths: {
+      start: "d MMM",
+      end: "d MMM",
+    },
+  },
+  withYear: "{{text}} {{year}}",
+  hotWaterUsed: "Hot water used",
+  hotWaterEstimated: "Hot water used, estimate",
+  estimatedLitres: "about {{value}} L",
+  estimateNote:
+    "This heater has no water meter. Litres are estimated from its tank level, so small amounts can be missed.",
+  heatingTime: "Heating time",
+  reading: "{{litres}} · {{duration}}",
+  perDay: "{{value}} L a day",
+  usually: "Usually {{value}} L a day",
+  sameAsUsual: "About as usual",
+  lessThanUsual: "{{pct}}% less than usual",
+  moreThanUsual: "{{pct}}% more than usual",
+  noData: "No data",
+  away: "Away",
+  wholeDay: "The whole day",
+  gapNote: "The heater sent nothing on this day, so its use is unknown.",
+  partialNote_one: "There is no data for {{count}} hour of this day.",
+  partialNote_other: "There is no data for {{count}} hours of this day.",
+  awayNote: "An away day. It doesn't count towards your usual.",
+  noHeating: "No heating",
+  baths_one: "Bath",
+  baths_other: "{{count}} baths",
+  taps: "Taps and shower",
+  runKind: {
+    night: "Night heating",
+    solar: "Solar heating",
+    extra: "Extra heating",
+  },
+  runFrom: "From {{startTime}}",
+  runUnfinished: "no end reported yet",
+  emptyTitle: "History appears after the first day.",
+  emptyMessage:
+    "There is nothing to set up. Use hot water as usual, and you'll see how much, and when the tank heated.",
+  record: {
+    title: "Heating record",
+    subtitle: "Every time the tank heated",
+    emptyTitle: "No heating yet",
+    emptyMessage: "The tank usually heats overnight. Look again tomorrow morning.",
+  },
+  export: {
+    title: "Export usage",
+    subtitle: "A CSV file with one row for each day, ready for a spreadsheet.",
+    lastYear: "Last 12 months",
+    share: "Share the file",
+    failed: "Couldn't share the file. Check that your phone has free space and try again.",
+  },
+  csv: {
+    date: "Date",
+    heater: "Heater",
+    litres: "Hot water (L)",
+    estimatedLitres: "Estimated hot water (L)",
+    bathCount: "Baths",
+    heatingMinutes: "Heating (min)",
+    heatingStart: "Heating start",
+    heatingEnd: "Heating end",
+    missingHours: "Hours without data",
+    yes: "Yes",
+  },
+} as const;
 
 export const usageErrors = {
   dateRangeReversed: "The last day comes before the first. Choose the dates again.",

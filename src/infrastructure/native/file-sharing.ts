@@ -1,3 +1,11 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 import type { ShareFile } from "@/domain/file-sharing-port";
 
-export const shareFile: ShareFile = async () => undefined;
+/** The file stays in the cache: on Android the receiving app reads it after the sheet closes. */
+export const shareFile: ShareFile = async ({ name, mimeType, content }) => {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+};

@@ -1,1 +1,3 @@
-export const WATCH_OVER_ROUTES = {};
+import { WatchOverScreen } from "@/screens/watch-over/watch-over-screen";
+
+export const WATCH_OVER_ROUTES = { WatchOver: WatchOverScreen };

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type IconName, IconTile } from "@/design-system/atoms/icon";
+import { Text } from "@/design-system/atoms/text";
+import { ListRow } from "@/design-system/molecules/list";
+import type { Accent } from "@/design-system/tokens";
+import type { Schemas } from "@/domain/api-types";
+
+export type HeatingRun = Schemas["HeatingRunResponse"];
+
+const TILES: Record<HeatingRun["kind"], { name: IconName; accent: Accent }> = {
+  night: { name: "bedtime", accent: "tank" },
+  solar: { name: "wb-sunny", accent: "solar" },
+  extra: { name: "local-fire-department", accent: "tank" },
+};
+
+export function HeatingRunRow({ run }: { run: HeatingRun }): ReactElement {
+  const { t } = useTranslation();
+  const { startTime, endTime, minutes } = run;
+  const kind = t(`usage.runKind.${run.kind}`);
+  return (
+    <ListRow
+      leading={<IconTile {...TILES[run.kind]} />}
+      title={endTime === null ? t("usage.runFrom", { startTime }) : `${startTime} – ${endTime}`}
+      subtitle={endTime === null ? `${kind} · ${t("usage.runUnfinished")}` : kind}
+      trailing={
+        minutes !== null && (
+          <Text variant="reading">{t("common.duration.minutes", { minutes })}</Text>
+        )
+      }
+    />
+  );
+}
