@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from sqlalchemy import select
 from tzlocal import get_localzone_name
 
 from dev.fleet import Fleet
@@ -16,7 +17,11 @@ from hotwell.database import db
 from hotwell.heaters.models import Membership, Role
 from hotwell.heaters.schemas import LinkRequest
 from hotwell.heaters.service import link_heater
+from hotwell.reservations.schemas import ReservationRequest
+from hotwell.reservations.service import add_reservation
 from hotwell.services import get_now
+from hotwell.watch_over.schemas import WatchSettingRequest
+from hotwell.watch_over.service import save_setting
 from hotwell_adapter.quantities import HeatingMode
 
 PASSWORD = "hotwell-dev"
@@ -45,7 +50,8 @@ def seed_household(fleet: Fleet) -> None:
         home_lat=35.6467,
         home_lon=139.6533,
     )
-    heater = link_heater(_create_user(OWNER_EMAIL, "Aiko").id, request).heater
+    owner = link_heater(_create_user(OWNER_EMAIL, "Aiko").id, request)
+    heater = owner.heater
     for email, name, role in (
         ("member@example.com", "Ren", Role.MEMBER),
         ("watcher@example.com", "Mum", Role.WATCHER),
@@ -59,8 +65,20 @@ def seed_household(fleet: Fleet) -> None:
         )
         db.session.add(membership)
     store_history(heater, history)
+    add_reservation(
+        heater, ReservationRequest(ready_at="21:00", repeat_daily=True, temp_c=41, level=6)
+    )
+    _turn_on_watch_over(owner)
     add_sample_manual(heater)
     db.session.commit()
+
+
+def _turn_on_watch_over(owner: Membership) -> None:
+    others = select(Membership.user_id).where(
+        Membership.heater_id == owner.heater_id, Membership.role != Role.OWNER
+    )
+    recipients = list(db.session.scalars(others))
+    save_setting(owner, WatchSettingRequest(enabled=True, time="20:00", recipients=recipients))
 
 
 def _create_user(email: str, name: str) -> User:

@@ -62,6 +62,7 @@ export function HeatingRecordScreen(): ReactElement {
             refreshing={isRefreshing}
             onRefresh={refreshRecord}
             onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+            maintainVisibleContentPosition={{ disabled: true }}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.gutter }}
             ListFooterComponent={footer || null}

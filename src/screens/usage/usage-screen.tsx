@@ -8,14 +8,8 @@ import { useHeater } from "@/composition/use-heater";
 import { IconButton } from "@/design-system/atoms/button";
 import { Skeleton } from "@/design-system/atoms/skeleton";
 import { EmptyState } from "@/design-system/molecules/empty-state";
-import {
-  clampDate,
-  getLocalDate,
-  getPeriod,
-  isIsoDate,
-  type PeriodKind,
-  shiftDate,
-} from "@/domain/usage-period";
+import { getLocalDate } from "@/domain/local-date";
+import { clampDate, getPeriod, isIsoDate, type PeriodKind, shiftDate } from "@/domain/usage-period";
 import { QueryContent } from "@/screens/layout/query-content";
 import { TabPage } from "@/screens/layout/tab-page";
 import { UsageContent } from "@/screens/usage/usage-content";

@@ -5,7 +5,8 @@ import { getHeaterQueryKey } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
 import { useNow } from "@/composition/use-now";
-import { type DateRange, getLocalDate } from "@/domain/usage-period";
+import { getLocalDate } from "@/domain/local-date";
+import type { DateRange } from "@/domain/usage-period";
 
 // Every period that was viewed is persisted, so the cache would otherwise grow without limit.
 const MAX_CACHE_AGE_MS = 14 * 86_400_000;

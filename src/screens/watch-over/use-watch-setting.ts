@@ -51,16 +51,14 @@ function useWatchMutation<Change>(
   const queryKey = getHeaterQueryKey(useHeater().id, RESOURCE);
   const userId = useOwnUserId();
   const requestPushPermission = useRequestPushPermission();
-  const refetchSetting = (): void => void queryClient.invalidateQueries({ queryKey });
   return useMutation({
     mutationFn,
     onSuccess(setting) {
       queryClient.setQueryData(queryKey, setting);
-      // A granted permission changes how the user is reached.
-      if (setting.enabled && setting.recipients.some((id) => id === userId)) {
-        void Promise.resolve(requestPushPermission()).then(refetchSetting);
-      }
+      if (setting.enabled && setting.recipients.some((id) => id === userId))
+        requestPushPermission();
     },
-    onError: refetchSetting,
+    // The refusal may mean that the household has changed.
+    onError: () => void queryClient.invalidateQueries({ queryKey }),
   });
 }
