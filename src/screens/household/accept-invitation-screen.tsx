@@ -5,13 +5,13 @@ import { ErrorNotice } from "@/components/common/error-notice";
 import { FormField } from "@/components/common/form-field";
 import { useForm } from "@/components/common/use-form";
 import { useContainer } from "@/composition/use-container";
-import { useOptionalHeater } from "@/composition/use-heater";
 import { Button } from "@/design-system/atoms/button";
 import { EmptyState } from "@/design-system/molecules/empty-state";
 import { useToast } from "@/design-system/molecules/toast";
 import { checkRequired } from "@/domain/input-rules";
 import { addHeater } from "@/screens/household/heater-list";
 import { StackPage } from "@/screens/layout/stack-page";
+import { useIsRouteAvailable } from "@/screens/settings/use-root-route";
 
 export function AcceptInvitationScreen({
   route,
@@ -27,7 +27,7 @@ function AcceptInvitationForm({ initialCode }: { initialCode: string }): ReactEl
   const navigation = useNavigation();
   const container = useContainer();
   const showToast = useToast();
-  const [joinedHeaterId, setJoinedHeaterId] = useState<string | null>(null);
+  const [hasJoined, setHasJoined] = useState(false);
   const form = useForm({
     initialValues: { code: initialCode },
     rules: { code: checkRequired },
@@ -35,16 +35,15 @@ function AcceptInvitationForm({ initialCode }: { initialCode: string }): ReactEl
     async onSubmit(body) {
       const heater = await container.api.post("/invitations/accept", { body });
       addHeater(container, heater);
-      setJoinedHeaterId(heater.id);
+      setHasJoined(true);
       showToast(t("household.accept.done", { name: heater.name }));
     },
   });
 
-  // The navigator has the Main route only after it has rendered with a heater.
-  const hasJoined = useOptionalHeater()?.id === joinedHeaterId;
+  const canOpenHome = useIsRouteAvailable("Main") && hasJoined;
   useEffect(() => {
-    if (hasJoined) navigation.reset({ routes: [{ name: "Main" }] });
-  }, [hasJoined, navigation]);
+    if (canOpenHome) navigation.reset({ routes: [{ name: "Main" }] });
+  }, [canOpenHome, navigation]);
 
   return (
     <StackPage

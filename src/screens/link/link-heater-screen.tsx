@@ -21,6 +21,7 @@ import { AdapterIdStep } from "@/screens/link/adapter-id-step";
 import { AdapterSearchStep } from "@/screens/link/adapter-search-step";
 import { HomeLocationPicker } from "@/screens/link/home-location-picker";
 import { type LinkStep, LinkStepPage } from "@/screens/link/link-step-page";
+import { useIsRouteAvailable } from "@/screens/settings/use-root-route";
 
 const PREVIOUS_STEPS: Record<LinkStep, LinkStep | null> = {
   button: null,
@@ -70,15 +71,16 @@ export function LinkHeaterScreen(): ReactElement {
 
   const previousStep = link.isSuccess ? null : PREVIOUS_STEPS[step];
   usePreventRemove(previousStep !== null, () => setStep(previousStep ?? step));
+  const isMainAvailable = useIsRouteAvailable("Main");
   useEffect(() => {
-    if (link.data === undefined) return;
+    if (link.data === undefined || !isMainAvailable) return;
     // Whether the heater reports its capacity is known only once it is linked.
     const capacityRoutes = link.data.isCapacityReported ? [] : [{ name: "TankCapacity" as const }];
     navigation.reset({
       index: capacityRoutes.length,
       routes: [{ name: "Main" }, ...capacityRoutes],
     });
-  }, [link.data, navigation]);
+  }, [link.data, isMainAvailable, navigation]);
 
   switch (step) {
     case "button":

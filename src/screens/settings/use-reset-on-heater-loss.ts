@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useHeaterList, useOptionalHeater } from "@/composition/use-heater";
-import { useSession } from "@/composition/use-stores";
+import { useIsMissingFromRoot } from "@/screens/settings/use-root-route";
 
 /**
  * Returns to the first screen when the user loses the selected heater. Otherwise an open sheet
@@ -9,15 +9,19 @@ import { useSession } from "@/composition/use-stores";
  */
 export function useResetOnHeaterLoss(): void {
   const navigation = useNavigation();
-  const isSignedIn = useSession((session) => session.token !== null);
   const heaters = useHeaterList().data;
   const selectedId = useOptionalHeater()?.id;
   const previousId = useRef(selectedId);
+  const hasLostLastHeater = useIsMissingFromRoot("LinkPrompt");
 
   useEffect(() => {
     const heaterId = previousId.current;
     previousId.current = selectedId;
-    if (!isSignedIn || heaterId === undefined || heaters?.some(({ id }) => id === heaterId)) return;
-    navigation.reset({ routes: [{ name: selectedId === undefined ? "LinkPrompt" : "Main" }] });
-  }, [navigation, isSignedIn, heaters, selectedId]);
+    const isLost = heaterId !== undefined && !heaters?.some(({ id }) => id === heaterId);
+    if (isLost && selectedId !== undefined) navigation.reset({ routes: [{ name: "Main" }] });
+  }, [navigation, heaters, selectedId]);
+
+  useEffect(() => {
+    if (hasLostLastHeater) navigation.reset({ routes: [{ name: "LinkPrompt" }] });
+  }, [navigation, hasLostLastHeater]);
 }
