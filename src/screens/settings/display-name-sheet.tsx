@@ -6,18 +6,19 @@ import { useContainer } from "@/composition/use-container";
 import { useSession } from "@/composition/use-stores";
 import { checkName } from "@/domain/input-rules";
 import { FieldSheet } from "@/screens/settings/field-sheet";
-import { updateUser } from "@/screens/settings/update-user";
 import { useCloseWithToast } from "@/screens/settings/use-close-with-toast";
 
 export function DisplayNameSheet(): ReactElement {
   const { t } = useTranslation();
-  const container = useContainer();
+  const { api, sessionStore } = useContainer();
   const closeWithToast = useCloseWithToast();
   const form = useForm({
     initialValues: { displayName: useSession((session) => session.user?.displayName ?? "") },
     rules: { displayName: checkName },
-    async onSubmit(values) {
-      await updateUser(container, values);
+    async onSubmit(body) {
+      const user = await api.patch("/me", { body });
+      // The user can have signed out during the request.
+      if (sessionStore.getState().user?.id === user.id) sessionStore.setState({ user });
       closeWithToast(t("common.saved"));
     },
   });
