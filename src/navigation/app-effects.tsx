@@ -2,6 +2,8 @@ import { useGeofenceRegistration } from "@/composition/use-geofences";
 import { useLanguageSync } from "@/composition/use-language-sync";
 import { useLiveUpdates } from "@/composition/use-live-updates";
 import { usePushLifecycle } from "@/composition/use-push";
+import { useResetOnHeaterLoss } from "@/screens/settings/use-reset-on-heater-loss";
+import { useMainRouteAtRoot } from "@/screens/settings/use-root-route";
 
 /** Work that runs for as long as the app is open. */
 export function AppEffects(): null {
@@ -9,5 +11,7 @@ export function AppEffects(): null {
   useLanguageSync();
   usePushLifecycle();
   useGeofenceRegistration();
+  useResetOnHeaterLoss();
+  useMainRouteAtRoot();
   return null;
 }
