@@ -4,7 +4,6 @@ import { addWeeks } from "date-fns/addWeeks";
 import { endOfISOWeek } from "date-fns/endOfISOWeek";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
-import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
@@ -17,10 +16,6 @@ export type PeriodKind = (typeof PERIOD_KINDS)[number];
 export type DateRange = { from: LocalDate; to: LocalDate };
 
 const formatIsoDate = (date: Date): LocalDate => format(date, LOCAL_DATE_PATTERN);
-
-export function isIsoDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
-}
 
 export function clampDate(date: LocalDate, { from, to }: DateRange): LocalDate {
   if (date > to) return to;

@@ -14,7 +14,9 @@ const TILES: Record<HeatingRun["kind"], { name: IconName; accent: Accent }> = {
   extra: { name: "local-fire-department", accent: "tank" },
 };
 
-export function HeatingRunRow({ run }: { run: HeatingRun }): ReactElement {
+type Props = { run: HeatingRun; onPress?(): void };
+
+export function HeatingRunRow({ run, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { startTime, endTime, minutes } = run;
   const kind = t(`usage.runKind.${run.kind}`);
@@ -23,6 +25,7 @@ export function HeatingRunRow({ run }: { run: HeatingRun }): ReactElement {
       leading={<IconTile {...TILES[run.kind]} />}
       title={endTime === null ? t("usage.runFrom", { startTime }) : `${startTime} – ${endTime}`}
       subtitle={endTime === null ? `${kind} · ${t("usage.runUnfinished")}` : kind}
+      onPress={onPress}
       trailing={
         minutes !== null && (
           <Text variant="reading">{t("common.duration.minutes", { minutes })}</Text>

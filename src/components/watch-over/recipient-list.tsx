@@ -15,7 +15,7 @@ export function RecipientList({ setting, ownUserId }: Props): ReactElement {
   const palette = usePalette();
   const recipients = setting.members.filter(({ userId }) => setting.recipients.includes(userId));
   return (
-    <Column gap={8}>
+    <Column gap={8} style={{ paddingBottom: 4 }}>
       <SectionLabel>{t("watchOver.recipients")}</SectionLabel>
       {recipients.map((member) => (
         <Row key={member.userId} accessible gap={8}>

@@ -19,7 +19,7 @@ export function describeMember(
   return member.userId === ownUserId ? t("watchOver.you", { name }) : name;
 }
 
-/** The check's time, then what qualifies its result. */
+/** The check's time, what qualifies its result and, on a second line, the last use. */
 export function describeCheck(
   t: TFunction,
   formatter: Formatter,
@@ -27,13 +27,14 @@ export function describeCheck(
   now: Date,
 ): string {
   const { lastUseAt } = check;
-  return [
+  const summary = [
     formatter.formatDayAndTime(check.scheduledAt, now),
     check.isAway && t("watchOver.away"),
     check.isLate && t("watchOver.late"),
     check.result === "dataGap" && t("watchOver.dataGap"),
-    lastUseAt && t("watchOver.lastUse", { moment: formatter.formatMoment(lastUseAt, now) }),
   ]
     .filter(Boolean)
     .join(" · ");
+  if (lastUseAt === null) return summary;
+  return `${summary}\n${t("watchOver.lastUse", { moment: formatter.formatMoment(lastUseAt, now) })}`;
 }

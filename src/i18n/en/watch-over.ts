@@ -37,7 +37,7 @@ export const watchOver = {
   away: "away",
   late: "sent late",
   dataGap: "readings missing",
-  lastUse: "last used at {{moment}}",
+  lastUse: "Last used at {{moment}}",
 } as const;
 
 export const watchOverErrors = {

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
@@ -83,13 +84,16 @@ export function HeatingRecordScreen(): ReactElement {
 
 function RecordDayGroup({ day }: { day: RecordDay }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDay = (): void =>
+    navigation.navigate("Main", { screen: "Usage", params: { date: day.date } }, { pop: true });
   const title = describePeriod(t, useFormatter(), "day", getPeriod("day", day.date), useToday());
   return (
     <Column gap={8} style={{ paddingBottom: 6 }}>
       <SectionLabel>{title}</SectionLabel>
       <ListGroup>
         {day.runs.map((run) => (
-          <HeatingRunRow key={run.id} run={run} />
+          <HeatingRunRow key={run.id} run={run} onPress={openDay} />
         ))}
       </ListGroup>
     </Column>

@@ -9,7 +9,7 @@ import { IconButton } from "@/design-system/atoms/button";
 import { Skeleton } from "@/design-system/atoms/skeleton";
 import { EmptyState } from "@/design-system/molecules/empty-state";
 import { getLocalDate } from "@/domain/local-date";
-import { clampDate, getPeriod, isIsoDate, type PeriodKind, shiftDate } from "@/domain/usage-period";
+import { clampDate, getPeriod, type PeriodKind, shiftDate } from "@/domain/usage-period";
 import { QueryContent } from "@/screens/layout/query-content";
 import { TabPage } from "@/screens/layout/tab-page";
 import { UsageContent } from "@/screens/usage/usage-content";
@@ -42,8 +42,7 @@ export function UsageScreen({
   // A new params object means a new navigation, also to the same date.
   useEffect(() => {
     const requestedDate = route.params?.date;
-    if (requestedDate && isIsoDate(requestedDate))
-      setSelection({ kind: "day", date: requestedDate });
+    if (requestedDate) setSelection({ kind: "day", date: requestedDate });
   }, [route.params]);
 
   function shiftPeriod(count: number): void {

@@ -1,5 +1,5 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import type { Usage } from "@/components/usage/usage-view";
 import { getHeaterQueryKey } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
@@ -10,6 +10,7 @@ import type { DateRange } from "@/domain/usage-period";
 
 // Every period that was viewed is persisted, so the cache would otherwise grow without limit.
 const MAX_CACHE_AGE_MS = 14 * 86_400_000;
+const HALF_HOUR_MS = 1_800_000;
 
 export function useUsage(range: DateRange): UseQueryResult<Usage> {
   const { api, queryClient } = useContainer();
@@ -27,7 +28,21 @@ export function useUsage(range: DateRange): UseQueryResult<Usage> {
       predicate: ({ state }) => state.dataUpdatedAt < dataUpdatedAt - MAX_CACHE_AGE_MS,
     });
   }, [queryClient, id, dataUpdatedAt]);
+  useRefetchAsTimePasses();
   return query;
+}
+
+/** A response lists the hours to come as missing, and no event announces an hour without use. */
+function useRefetchAsTimePasses(): void {
+  const { queryClient } = useContainer();
+  const { id } = useHeater();
+  const halfHourIndex = Math.floor(useNow().getTime() / HALF_HOUR_MS);
+  const fetchedIndex = useRef(halfHourIndex);
+  useEffect(() => {
+    if (fetchedIndex.current === halfHourIndex) return;
+    fetchedIndex.current = halfHourIndex;
+    void queryClient.invalidateQueries({ queryKey: getHeaterQueryKey(id, "usage") });
+  }, [queryClient, id, halfHourIndex]);
 }
 
 /** Today's date in the heater's time zone. */
