@@ -1,14 +1,21 @@
+import type { Page } from "@playwright/test";
 import { captureScreen } from "./support/capture";
 import { test } from "./support/fixtures";
 import { enableHomecoming, movePhone, openHomecoming } from "./support/homecoming";
 import { openLink } from "./support/notifications";
 
+async function captureCard(page: Page, name: string) {
+  const heading = page.getByRole("heading", { name: "Homecoming" });
+  await heading.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen(page, name);
+}
+
 test("homecoming states", async ({ phone, page, server, context }) => {
   await openHomecoming(phone, server);
-  await captureScreen(page, "homecoming-needs-location");
+  await captureCard(page, "homecoming-needs-location");
   await enableHomecoming(phone);
   await phone.getText(/^Saved$/).waitFor({ state: "hidden" });
-  await captureScreen(page, "homecoming-on");
+  await captureCard(page, "homecoming-on");
   await movePhone(phone, "away", "home");
   await phone.changeSettings({ areBannersShown: true });
   await phone.getButton("Notification: Nearly home").waitFor();
@@ -22,13 +29,13 @@ test("homecoming states", async ({ phone, page, server, context }) => {
   await phone.tap("Not now");
   await phone.changeSettings({ isBackgroundLocationAllowed: true, areNotificationsAllowed: false });
   await context.setOffline(true);
-  await captureScreen(page, "homecoming-offline");
+  await captureCard(page, "homecoming-offline");
 });
 
 test("homecoming without a home", async ({ phone, page, household }) => {
   await phone.openSignedIn(household.session);
   await phone.openTab("Automation");
-  await captureScreen(page, "homecoming-needs-home");
+  await captureCard(page, "homecoming-needs-home");
 });
 
 test("notification preferences", async ({ phone, page, household, context }) => {

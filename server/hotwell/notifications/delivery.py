@@ -1,12 +1,12 @@
 """Hands queued notifications to the push sender."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from hotwell.accounts.models import UserSession
 from hotwell.database import db
@@ -21,13 +21,12 @@ from hotwell.notifications.push_sender import (
 from hotwell.notifications.service import CHANNELS, PushPayload, UndeliveredPush, push_undelivered
 from hotwell.notifications.tokens import delete_unregistered_token, mark_token_rejected
 from hotwell.outbox.errors import PermanentDeliveryError
-from hotwell.outbox.models import Channel, DeliveryState, OutboxMessage
+from hotwell.outbox.models import Channel, OutboxMessage
 from hotwell.outbox.service import Send, deliver_due_batches
 from hotwell.services import get_now, get_services
 
 # At 200 ms a request, 50 concurrent requests deliver 5,000 notifications in 20 s.
 WORKER_COUNT = 50
-RETENTION = timedelta(days=7)
 
 
 def deliver_due_apns_pushes(_now: datetime) -> None:
@@ -36,17 +35,6 @@ def deliver_due_apns_pushes(_now: datetime) -> None:
 
 def deliver_due_fcm_pushes(_now: datetime) -> None:
     deliver_due_batches(Channel.FCM, _prepare_send, WORKER_COUNT)
-
-
-def delete_finished_pushes(now: datetime) -> None:
-    db.session.execute(
-        delete(OutboxMessage).where(
-            OutboxMessage.channel.in_(CHANNELS.values()),
-            OutboxMessage.state != DeliveryState.PENDING,
-            OutboxMessage.created_at < now - RETENTION,
-        )
-    )
-    db.session.commit()
 
 
 def announce_undelivered_push(message: OutboxMessage, payload: dict[str, Any]) -> None:

@@ -20,7 +20,6 @@ NOTIFICATIONS = Feature(
         Job(heater_alerts.notify_long_offline_periods, interval_seconds=120),
         Job(delivery.deliver_due_apns_pushes, interval_seconds=1),
         Job(delivery.deliver_due_fcm_pushes, interval_seconds=1),
-        Job(delivery.delete_finished_pushes, interval_seconds=3600),
     ],
     initialize=_connect_receivers,
 )

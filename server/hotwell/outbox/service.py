@@ -158,7 +158,12 @@ def _record_outcomes(outcomes: dict[UUID, _Outcome]) -> None:
         delivery_attempted.send(message)
     for group_id in _find_undelivered_group_ids(set(failures)):
         message, payload = failures[group_id]
-        group_undelivered.send(message, payload=payload)
+        try:
+            with db.session.begin_nested():
+                group_undelivered.send(message, payload=payload)
+        except Exception:
+            # A rollback of the whole batch would send its delivered messages again.
+            logger.exception("A receiver of undelivered group_id=%s raised an error", group_id)
 
 
 def _find_undelivered_group_ids(group_ids: set[UUID]) -> set[UUID]:

@@ -1,15 +1,13 @@
-from datetime import timedelta
 from threading import Barrier, Event, Thread
 
 import pytest
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from hotwell.database import db
 from hotwell.heaters.access import Permission
 from hotwell.heaters.models import Heater, Membership
 from hotwell.localization import LocalizedText
 from hotwell.notifications.delivery import (
-    delete_finished_pushes,
     deliver_due_apns_pushes,
     deliver_due_fcm_pushes,
 )
@@ -21,7 +19,6 @@ from hotwell.notifications.service import (
     push_undelivered,
 )
 from hotwell.outbox.errors import PermanentDeliveryError, TemporaryDeliveryError
-from hotwell.outbox.models import OutboxMessage
 from tests.support.households import PASSWORD, ApiUser, run_concurrently
 from tests.support.push import fail_pushes, list_pushes, mute_notifications, register_push_token
 
@@ -233,9 +230,17 @@ def test_stalled_service_delays_no_request_and_no_other_service(
     assert (platforms, status_code) == (["android"], 204)
 
 
-def test_finished_push_is_deleted_after_a_week(app, notify, clock, run_jobs):
+def test_outcomes_are_recorded_although_a_receiver_raises(notify, fakes, run_jobs):
+    def raise_error(_push):
+        raise RuntimeError("unexpected")
+
     notify()
+    notify()
+    with (
+        push_undelivered.connected_to(raise_error),
+        fail_pushes(fakes, PermanentDeliveryError("refused")),
+    ):
+        run_jobs()
+    fakes.clock.advance(minutes=5)
     run_jobs()
-    with app.app_context():
-        delete_finished_pushes(clock.now + timedelta(days=8))
-        assert db.session.scalar(select(OutboxMessage)) is None
+    assert list_pushes(fakes) == []

@@ -38,7 +38,7 @@ async function setUpPhone(entryReply = { isTriggered: true }) {
 test("an arrival is reported on a background launch, without a position", async () => {
   const phone = await setUpPhone();
   await phone.reportSides("outside", "inside");
-  expect(phone.server.listBodies(ENTRY)).toEqual([undefined]);
+  expect(phone.server.listBodies(ENTRY)).toStrictEqual([undefined]);
 });
 
 test("an entry that the system reports at registration is not an arrival", async () => {

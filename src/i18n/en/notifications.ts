@@ -1,6 +1,6 @@
 export const notifications = {
   title: "Notifications",
-  scope: "These choices are yours alone, and apply on all your phones.",
+  scope: "Your own choices, on all your phones.",
   enabledCount: "{{enabled}} of {{total}} on",
   offOnPhone: "Off on this phone",
   offDetail: "You won't hear when the bath is ready or the heater has a fault.",
@@ -21,7 +21,7 @@ export const notifications = {
     tankLow: { title: "Hot water running low", detail: "Before the tank runs out" },
     stormReserve: { title: "Storm reserve", detail: "When the tank fills before a storm" },
     watchOver: { title: "Watch-over report", detail: "If this is off, it comes by e-mail" },
-    household: { title: "Household changes", detail: "When someone joins or leaves" },
+    household: { title: "New members", detail: "When someone joins the household" },
   },
   test: {
     send: "Send a test notification",

@@ -3,13 +3,12 @@ import type { Translation } from "@/i18n/translation";
 
 export const notifications: Translation<typeof en.notifications> = {
   title: "通知",
-  scope: "この設定はご自身だけのもので、お使いのすべてのスマートフォンに適用されます。",
+  scope: "ご自身のすべての端末に適用されます。",
   enabledCount: "{{total}}件中{{enabled}}件がオン",
-  offOnPhone: "このスマートフォンではオフ",
+  offOnPhone: "この端末ではオフ",
   offDetail: "お風呂が沸いたときや、給湯機のエラーをお知らせできません。",
   allow: "通知を許可する",
-  registrationFailed:
-    "このスマートフォンの通知を設定できませんでした。通知が届かないことがあります。",
+  registrationFailed: "この端末の通知を設定できませんでした。通知が届かないことがあります。",
   signInToJoin: "参加するには、ログインするかアカウントを作成してください",
   heaterUnavailable: "この給湯機はアカウントに登録されていません",
   groups: { bath: "お風呂", heater: "給湯機", household: "家族" },
@@ -22,12 +21,12 @@ export const notifications: Translation<typeof en.notifications> = {
     tankLow: { title: "残り湯量の低下", detail: "お湯がなくなる前に" },
     stormReserve: { title: "荒天への備え", detail: "荒天の前に満タンにするとき" },
     watchOver: { title: "見守りレポート", detail: "オフのときはメールで届きます" },
-    household: { title: "メンバーの変更", detail: "参加や退出があったとき" },
+    household: { title: "メンバーの参加", detail: "家族が参加したとき" },
   },
   test: {
     send: "テスト通知を送る",
     title: "テスト通知",
-    body: "Hotwellの通知はこのスマートフォンに届きます。",
+    body: "Hotwellの通知はこの端末に届きます。",
     sent: "送信しました。まもなく届きます",
   },
 };

@@ -6,7 +6,7 @@ import { useContainer } from "@/composition/use-container";
 import { usePushPermission } from "@/composition/use-permissions";
 import { usePushGateway, usePushRegistration } from "@/composition/use-push";
 import { useRequestPushPermission } from "@/composition/use-push-permission";
-import { useLiveState, useSession } from "@/composition/use-stores";
+import { useSession } from "@/composition/use-stores";
 import { Button } from "@/design-system/atoms/button";
 import { Skeleton } from "@/design-system/atoms/skeleton";
 import { Text } from "@/design-system/atoms/text";
@@ -23,13 +23,10 @@ export function NotificationsScreen(): ReactElement {
   const preferences = useNotificationPreferences();
   const skeleton = [200, 260, 130].map((height) => <Skeleton key={height} height={height} />);
   return (
-    <StackPage
-      title={t("notifications.title")}
-      onRefresh={preferences.refetch}
-      footer={<TestButton />}
-    >
+    <StackPage title={t("notifications.title")} onRefresh={preferences.refetch}>
       <Text color="textSubtle">{t("notifications.scope")}</Text>
       <ReachabilityNotice />
+      <TestButton />
       <QueryContent query={preferences} skeleton={skeleton}>
         {(data) => <PreferenceGroups preferences={data} />}
       </QueryContent>
@@ -75,7 +72,6 @@ function TestButton(): ReactElement {
   const gateway = usePushGateway();
   const showToast = useToast();
   const userId = useSession((session) => session.user?.id ?? "");
-  const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
   const isRegistered = usePushRegistration().data === true;
   const send = useMutation({
     mutationFn: () =>
@@ -89,15 +85,15 @@ function TestButton(): ReactElement {
   });
   return (
     <>
-      <ErrorNotice error={send.error} />
       <Button
         variant="secondary"
         icon="send"
         label={t("notifications.test.send")}
         isBusy={send.isPending}
-        isDisabled={!isPhoneOnline || !isRegistered}
+        isDisabled={!isRegistered}
         onPress={send.mutate}
       />
+      <ErrorNotice error={send.error} />
     </>
   );
 }
