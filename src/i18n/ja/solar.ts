@@ -1,6 +1,90 @@
 import type * as en from "@/i18n/en/solar";
 import type { Translation } from "@/i18n/translation";
 
-export const solar: Translation<typeof en.solar> = {};
+export const solar: Translation<typeof en.solar> = {
+  title: "太陽光で沸き上げ",
+  off: "オフ",
+  panels: "パネル {{kw}} kW",
+  introduction: "翌日が晴れの予報なら、夜間の沸き上げの一部を昼間に移します。",
+  notSupported: "この給湯機は昼間の沸き上げをアプリから設定できません。リモコンをお使いください。",
+  changePanels: "パネル容量を変更",
+  turnedOn: "太陽光での沸き上げをオンにしました",
+  turnedOff: "太陽光での沸き上げをオフにしました",
+  stillShifted: "昼間の沸き上げの取り消しを、給湯機がまだ確認していません。",
+  attribution: "気象データ: Open-Meteo.com",
+  cannotOpenLink: "リンクを開けませんでした。",
+  chart: "時間ごとの日射予報。{{time}}ごろが最も強くなります。",
+  blocker: {
+    noHomeLocation: {
+      title: "自宅の位置が必要です",
+      message: "天気予報の取得に、おおよその位置を使います。",
+    },
+    notConfigured: {
+      title: "天気予報を利用できません",
+      message: "このサービスには天気予報が設定されていないため、通常どおり沸き上げます。",
+    },
+    pausedForAway: {
+      title: "不在のため休止中",
+      message: "帰宅後に自動で再開します。",
+    },
+    askOwner: "オーナーに自宅の位置の設定を依頼してください。",
+    setHome: "自宅の位置を設定",
+  },
+  plan: {
+    waiting: "明日の天気予報を待っています",
+    nextCheck: "次の予報確認: {{moment}}",
+    checking: "予報を確認しています…",
+    shifted: "{{day}}は {{start}}〜{{end}} に沸き上げます",
+    planned: "{{day}}は {{start}}〜{{end}} に沸き上げる予定です",
+    shiftedStart: "{{day}}は {{start}} から沸き上げます",
+    plannedStart: "{{day}}は {{start}} から沸き上げる予定です",
+    nightHeating: "{{day}}の分は夜間に沸き上げます",
+    sunny: "晴れ · 雲量 {{cloudPct}}%",
+    reason: {
+      cloudy: "雲が多いため · 雲量 {{cloudPct}}%",
+      weakSun: "日差しが弱いため · {{solarWm2}} W/m²",
+      stormReserve: "荒天への備えを優先します",
+      pausedForAway: "不在中だったため",
+    },
+    applied: "給湯機に反映済み",
+    unavailable: "予報を取得できません",
+    retrying: "再取得を試みる間、給湯機の予定は変わりません。",
+    carriedOver: "前回の予定を引き継ぎます。",
+    notApplied: "まだ反映されていません",
+    delivery: {
+      sending: "給湯機の確認を待っています。",
+      heaterOffline: "給湯機がオフラインです。再接続したときに予定を送ります。",
+      failed: "給湯機がこの予定を確認しなかったため、これまでの予定で沸き上げます。",
+    },
+  },
+  panelSheet: {
+    title: "パネル容量",
+    subtitle: "容量が小さいほど、昼間に移す量を減らします。",
+    field: "合計容量 (kW)",
+    hint: "設置時の書類に記載されています。",
+    outOfRange: "{{min}}〜{{max}} kW の範囲で入力してください。",
+    turnOn: "オンにする",
+  },
+  storm: {
+    title: "荒天への備え",
+    on: "オン",
+    introduction: "停電に備えて、荒天の前夜にタンクを満タンにします。",
+    notSupported: "この給湯機はアプリから満タンにできません。荒天の前はリモコンをお使いください。",
+    turnedOn: "荒天への備えをオンにしました",
+    turnedOff: "荒天への備えをオフにしました",
+    thresholds: "瞬間風速 {{gustKmh}} km/h 以上、または1日の雨量 {{rainMm}} mm 以上で作動します。",
+    calm: "{{day}}は荒天の予報はありません",
+    storm: "{{day}}は荒天の予報です",
+    gusts: "瞬間風速 {{value}} km/h",
+    rain: "雨量 {{value}} mm",
+    unavailable: "荒天になるかどうかを確認できません。",
+    pendingMode: "今夜の満タン沸き上げについて、給湯機の確認を待っています。",
+    pendingExtraHeat: "夜間の沸き上げ時間になったら沸き増しを始めます。",
+    heaterOffline: "給湯機がオフラインです。再接続したときに満タンの指示を送ります。",
+    filling: "{{moment}} までに満タンにします。",
+    fillingThenRestoring: "{{moment}} までに満タンにし、その後「{{mode}}」に戻します。",
+    restoring: "給湯機の確認がとれしだい「{{mode}}」に戻ります。",
+  },
+};
 
 export const solarErrors: Translation<typeof en.solarErrors> = {};

@@ -1,0 +1,61 @@
+import {
+  createUnavailableNotice,
+  describeNextCheck,
+  type ForecastNotice,
+  type ForecastView,
+  type StormReserve,
+  type ViewContext,
+} from "@/components/solar/forecast-view";
+import { hasCapability } from "@/domain/heater";
+
+export function describeStormForecast(context: ViewContext, reserve: StormReserve): ForecastView {
+  const { t, formatter, now } = context;
+  const footnote = describeNextCheck(context, reserve.nextCheckAt);
+  if (reserve.date === null) {
+    const thresholds = { gustKmh: reserve.stormGustKmh, rainMm: reserve.stormPrecipitationMm };
+    const message = t("solar.storm.thresholds", thresholds);
+    return { notices: [{ tone: "info", icon: "air", message }], footnote };
+  }
+  const readings = (
+    [
+      ["gusts", reserve.maxGustKmh],
+      ["rain", reserve.precipitationMm],
+    ] as const
+  ).flatMap(([name, value]) =>
+    value === null ? [] : [t(`solar.storm.${name}`, { value: Math.floor(value) })],
+  );
+  if (!reserve.isStormForecast && readings.length < 2) {
+    return { notices: [createUnavailableNotice(t, t("solar.storm.unavailable"))], footnote };
+  }
+  const day = formatter.formatDay(reserve.date, now);
+  return {
+    headline: t(reserve.isStormForecast ? "solar.storm.storm" : "solar.storm.calm", { day }),
+    detail: readings.join(" · "),
+    notices: [],
+    footnote: reserve.phase === null ? footnote : undefined,
+  };
+}
+
+/** What the heater is doing about a storm. It can outlast the setting. */
+export function describeStormPhase(
+  context: ViewContext,
+  reserve: StormReserve,
+): ForecastNotice | null {
+  const { t, formatter, heater, isHeaterOffline, now } = context;
+  const { phase, previousMode, endsAt } = reserve;
+  if (phase === null || endsAt === null) return null;
+  if (phase === "pending") {
+    const key = hasCapability(heater, "setHeatingMode") ? "pendingMode" : "pendingExtraHeat";
+    const message = t(`solar.storm.${isHeaterOffline ? "heaterOffline" : key}`);
+    return { tone: "info", icon: "schedule", message };
+  }
+  const values = {
+    moment: formatter.formatMoment(endsAt, now),
+    mode: previousMode && t(`home.heating.mode.${previousMode}`),
+  };
+  if (phase === "restoring") {
+    return { tone: "info", icon: "restore", message: t("solar.storm.restoring", values) };
+  }
+  const key = previousMode === null ? "filling" : "fillingThenRestoring";
+  return { tone: "info", icon: "check-circle", message: t(`solar.storm.${key}`, values) };
+}
