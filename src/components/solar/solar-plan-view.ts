@@ -58,9 +58,12 @@ function describeSchedule(context: ViewContext, plan: SolarPlan, date: string): 
 
 function describeWeather(context: ViewContext, plan: SolarPlan): string | undefined {
   const { t, formatter, heater } = context;
+  const { outcome, cloudPct, forecastSolarWm2 } = plan;
+  if (outcome === "pausedForAway") return t("solar.plan.reason.pausedForAway");
+  if (cloudPct === null || forecastSolarWm2 === null) return undefined;
   // Rounded down, so that a value just under the threshold never reads as the threshold.
-  const values = { cloudPct: plan.cloudPct, solarWm2: Math.floor(plan.forecastSolarWm2 ?? 0) };
-  switch (plan.outcome) {
+  const values = { cloudPct, solarWm2: Math.floor(forecastSolarWm2) };
+  switch (outcome) {
     case "shifted": {
       const weather = t("solar.plan.sunny", values);
       const duration = formatter.formatDuration(plan.plannedShiftMinutes);
@@ -69,8 +72,7 @@ function describeWeather(context: ViewContext, plan: SolarPlan): string | undefi
     case "cloudy":
     case "weakSun":
     case "stormReserve":
-    case "pausedForAway":
-      return t(`solar.plan.reason.${plan.outcome}`, values);
+      return t(`solar.plan.reason.${outcome}`, values);
     default:
       return undefined;
   }

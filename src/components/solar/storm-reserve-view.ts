@@ -49,13 +49,14 @@ export function describeStormPhase(
     const message = t(`solar.storm.${isHeaterOffline ? "heaterOffline" : key}`);
     return { tone: "info", icon: "schedule", message };
   }
-  const values = {
-    moment: formatter.formatMoment(endsAt, now),
-    mode: previousMode && t(`home.heating.mode.${previousMode}`),
-  };
-  if (phase === "restoring") {
-    return { tone: "info", icon: "restore", message: t("solar.storm.restoring", values) };
+  const moment = formatter.formatMoment(endsAt, now);
+  if (previousMode === null) {
+    return { tone: "info", icon: "check-circle", message: t("solar.storm.filling", { moment }) };
   }
-  const key = previousMode === null ? "filling" : "fillingThenRestoring";
-  return { tone: "info", icon: "check-circle", message: t(`solar.storm.${key}`, values) };
+  const mode = t(`home.heating.mode.${previousMode}`);
+  if (phase === "restoring") {
+    return { tone: "info", icon: "restore", message: t("solar.storm.restoring", { mode }) };
+  }
+  const message = t("solar.storm.fillingThenRestoring", { moment, mode });
+  return { tone: "info", icon: "check-circle", message };
 }

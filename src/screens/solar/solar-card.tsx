@@ -7,6 +7,7 @@ import { Text } from "@/design-system/atoms/text";
 import { Toggle } from "@/design-system/atoms/toggle";
 import { Notice } from "@/design-system/molecules/notice";
 import { hasCapability, hasPermission } from "@/domain/heater";
+import { getLocalDate } from "@/domain/local-date";
 import { SolarPlanDetails } from "@/screens/solar/solar-plan-details";
 import { useViewContext } from "@/screens/solar/use-forecast";
 import { useSettingToggle } from "@/screens/solar/use-setting-toggle";
@@ -58,10 +59,10 @@ export function SolarCard(): ReactElement {
 }
 
 function SolarOffDetails({ isAvailable }: { isAvailable: boolean }): ReactElement {
-  const { t, formatter, now } = useViewContext();
+  const { t, heater, now } = useViewContext();
   const shiftDate = useStatusValue((status) => status?.solarShift?.date);
   const isShiftHeld =
-    shiftDate !== undefined && shiftDate >= formatter.formatDate(now, "yyyy-MM-dd");
+    shiftDate !== undefined && shiftDate >= getLocalDate(now, heater.timezone);
   return (
     <>
       <Text color="textSubtle">{t(isAvailable ? "solar.introduction" : "solar.notSupported")}</Text>

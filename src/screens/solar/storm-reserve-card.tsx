@@ -28,7 +28,8 @@ export function StormReserveCard(): ReactElement {
 
   function changeReserve(isStormReserveEnabled: boolean): void {
     const update = { isStormReserveEnabled };
-    if (isStormReserveEnabled) saveSetting(update, t("solar.storm.turnedOn"), requestPushPermission);
+    if (isStormReserveEnabled)
+      saveSetting(update, t("solar.storm.turnedOn"), requestPushPermission);
     else saveSetting(update, t("solar.storm.turnedOff"));
   }
 
