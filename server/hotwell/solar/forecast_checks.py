@@ -1,57 +1,55 @@
-"""The 18:00 job: claims due heaters, fetches without a transaction, then plans each heater."""
+"""The 18:00 job: claims due heaters, fetches without a transaction, then plans in batches."""
 
 import logging
 from collections import defaultdict
-from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from collections.abc import Iterator
+from datetime import datetime, timedelta
+from typing import TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
 
 from hotwell.adapters.models import HeaterStatus
-from hotwell.adapters.service import lock_status
-from hotwell.away.queries import list_away_dates
 from hotwell.database import db
 from hotwell.heaters.models import Heater
+from hotwell.local_time import get_local_date
 from hotwell.services import get_services
-from hotwell.sockets import publish_resource_change
-from hotwell.solar import planning_time, plans
+from hotwell.solar.evening_planning import PlanningInput, finish_check, is_planning_paused
 from hotwell.solar.forecast import Cell, DayForecast
-from hotwell.solar.models import ForecastCheck
-from hotwell.solar.planner import PlanOutcome, is_storm
-from hotwell.solar.schemas import PLAN_RESOURCE, STORM_RESOURCE
-from hotwell.solar.storm_reserve import end_reserve, start_reserve
-from hotwell_adapter.reports import HeatingState
+from hotwell.solar.home_profile import load_usage_histories
+from hotwell.solar.models import ForecastCheck, SolarPlan
+from hotwell.solar.planning_time import get_tomorrow, is_planning_time
 
 logger = logging.getLogger(__name__)
 
 MAX_CELLS_PER_REQUEST = 50
+MAX_HEATERS_PER_TRANSACTION = 50
 # A claimed check that its process does not finish is due again after this time.
 CLAIM_DURATION = timedelta(minutes=15)
 
-
-@dataclass(frozen=True)
-class _Claim:
-    heater_id: UUID
-    adapter_id: str
-
-
-_ClaimsByCell = dict[Cell, list[_Claim]]
+Item = TypeVar("Item")
+HeaterForecast = tuple[UUID, DayForecast | None]
 
 
 def check_forecasts(now: datetime) -> None:
-    for zone, claims_by_cell in _claim_due_checks(now).items():
-        cells = list(claims_by_cell)
-        for index in range(0, len(cells), MAX_CELLS_PER_REQUEST):
-            batch = cells[index : index + MAX_CELLS_PER_REQUEST]
-            forecasts = _fetch_forecasts(batch, zone, now)
-            for cell in batch:
-                for claim in claims_by_cell[cell]:
-                    _commit_check(claim, forecasts.get(cell), now)
+    for zone, heater_ids_by_cell in _claim_due_checks(now).items():
+        for cells in _split_into_batches(list(heater_ids_by_cell), MAX_CELLS_PER_REQUEST):
+            forecasts = _fetch_forecasts(cells, zone, now)
+            heater_forecasts = [
+                (heater_id, forecasts.get(cell))
+                for cell in cells
+                for heater_id in heater_ids_by_cell[cell]
+            ]
+            for batch in _split_into_batches(heater_forecasts, MAX_HEATERS_PER_TRANSACTION):
+                _commit_checks(batch, zone, now)
 
 
-def _claim_due_checks(now: datetime) -> dict[ZoneInfo, _ClaimsByCell]:
+def _split_into_batches(items: list[Item], size: int) -> Iterator[list[Item]]:
+    return (items[index : index + size] for index in range(0, len(items), size))
+
+
+def _claim_due_checks(now: datetime) -> dict[ZoneInfo, dict[Cell, list[UUID]]]:
     due_ids = (
         select(ForecastCheck.heater_id)
         .where(ForecastCheck.next_check_at <= now)
@@ -64,92 +62,65 @@ def _claim_due_checks(now: datetime) -> dict[ZoneInfo, _ClaimsByCell]:
         .returning(ForecastCheck.heater_id)
         .cte()
     )
-    rows = db.session.execute(
-        select(
-            Heater.id, Heater.adapter_id, Heater.timezone, Heater.home_lat, Heater.home_lon
-        ).join(claimed, claimed.c.heater_id == Heater.id)
-    ).all()
+    homes = select(Heater.id, Heater.timezone, Heater.home_lat, Heater.home_lon)
+    rows = db.session.execute(homes.join(claimed, claimed.c.heater_id == Heater.id)).all()
     db.session.commit()
-    claims: dict[ZoneInfo, _ClaimsByCell] = defaultdict(lambda: defaultdict(list))
-    for heater_id, adapter_id, timezone, latitude, longitude in rows:
+    heater_ids: dict[ZoneInfo, dict[Cell, list[UUID]]] = defaultdict(lambda: defaultdict(list))
+    for heater_id, timezone, latitude, longitude in rows:
         if latitude is not None and longitude is not None:
             cell = Cell.from_coordinates(latitude, longitude)
-            claims[ZoneInfo(timezone)][cell].append(_Claim(heater_id, adapter_id))
-    return claims
+            heater_ids[ZoneInfo(timezone)][cell].append(heater_id)
+    return heater_ids
 
 
 def _fetch_forecasts(cells: list[Cell], zone: ZoneInfo, now: datetime) -> dict[Cell, DayForecast]:
-    if not planning_time.is_planning_time(now, zone):
+    if not is_planning_time(now, zone):
         return {}
-    tomorrow = planning_time.get_tomorrow(now, zone)
-    return get_services().forecast_source.fetch_forecasts(cells, tomorrow, zone)
+    return get_services().forecast_source.fetch_forecasts(cells, get_tomorrow(now, zone), zone)
 
 
-def _commit_check(claim: _Claim, forecast: DayForecast | None, now: datetime) -> None:
+def _commit_checks(batch: list[HeaterForecast], zone: ZoneInfo, now: datetime) -> None:
+    """A batch that fails is repeated heater by heater, so that one bad row stops no other."""
+    forecasts = dict(batch)
     try:
-        _finish_check(claim, forecast, now)
+        for planning_input in _lock_planning_inputs(list(forecasts), zone, now):
+            finish_check(planning_input, forecasts[planning_input.heater.id], now)
         db.session.commit()
     except Exception:
         db.session.rollback()
-        logger.exception("The forecast check failed for heater_id=%s", claim.heater_id)
+        if len(batch) == 1:
+            logger.exception("The forecast check failed for heater_id=%s", *forecasts)
+            return
+        for heater_forecast in batch:
+            _commit_checks([heater_forecast], zone, now)
 
 
-def _finish_check(claim: _Claim, forecast: DayForecast | None, now: datetime) -> None:
-    status = lock_status(claim.adapter_id)
-    row = db.session.execute(
-        select(Heater, ForecastCheck)
-        .join(ForecastCheck)
-        .where(Heater.id == claim.heater_id, ForecastCheck.next_check_at == now + CLAIM_DURATION)
+def _lock_planning_inputs(
+    heater_ids: list[UUID], zone: ZoneInfo, now: datetime
+) -> list[PlanningInput]:
+    """Leave out a heater whose check was rescheduled or deleted by a change during the fetch."""
+    statuses = (
+        select(HeaterStatus)
+        .join(Heater, Heater.adapter_id == HeaterStatus.adapter_id)
+        .where(Heater.id.in_(heater_ids))
+    )
+    db.session.execute(statuses.order_by(HeaterStatus.adapter_id).with_for_update(of=HeaterStatus))
+    rows = db.session.execute(
+        statuses.add_columns(Heater, ForecastCheck, SolarPlan)
+        .join(ForecastCheck, ForecastCheck.heater_id == Heater.id)
+        .outerjoin(SolarPlan, SolarPlan.heater_id == Heater.id)
+        .where(ForecastCheck.next_check_at == now + CLAIM_DURATION)
         .execution_options(populate_existing=True)
-    ).first()
-    # A setting that changed during the fetch has rescheduled or deleted the check.
-    if row is None:
-        return
-    heater, check = row
-    check.next_check_at = planning_time.find_next_planning_time(now, heater.zone)
-    is_configured = get_services().forecast_source.is_configured
-    if is_configured and planning_time.is_planning_time(now, heater.zone):
-        _store_forecast(check, forecast, planning_time.get_tomorrow(now, heater.zone))
-        _plan_tomorrow(heater, status, check, now)
-    publish_forecast_change(heater)
-
-
-def _store_forecast(check: ForecastCheck, forecast: DayForecast | None, day: date) -> None:
-    """A failed fetch does not discard a forecast that was fetched earlier for the same `day`."""
-    if forecast is not None or check.date != day:
-        check.date = day
-        check.forecast_values = forecast.model_dump() if forecast else None
-
-
-def _plan_tomorrow(
-    heater: Heater, status: HeaterStatus, check: ForecastCheck, now: datetime
-) -> None:
-    forecast = check.forecast
-    if is_planning_paused(heater, status, now):
-        end_reserve(heater, now)
-        if heater.has_solar:
-            plans.keep_night_heating(heater, PlanOutcome.PAUSED_FOR_AWAY, now)
-    elif forecast is None:
-        retry_at = planning_time.find_fetch_retry_time(now, heater.zone)
-        check.next_check_at = retry_at or check.next_check_at
-        if heater.has_solar:
-            plans.carry_over_plan(heater, now, is_awaiting_forecast=retry_at is not None)
-    elif heater.is_storm_reserve_enabled and is_storm(forecast):
-        start_reserve(heater, now)
-        if heater.has_solar:
-            plans.keep_night_heating(heater, PlanOutcome.STORM_RESERVE, now)
-    elif heater.has_solar:
-        plans.plan_from_forecast(heater, status, forecast, now)
-
-
-def is_planning_paused(heater: Heater, status: HeaterStatus, now: datetime) -> bool:
-    """Planning resumes on the evening of the return date, when heating has resumed."""
-    tomorrow = planning_time.get_tomorrow(now, heater.zone)
-    is_stopped = status.heating_state is HeatingState.STOPPED_AWAY
-    first = tomorrow - timedelta(days=1) if is_stopped else tomorrow
-    return bool(list_away_dates(heater, first, tomorrow))
-
-
-def publish_forecast_change(heater: Heater) -> None:
-    publish_resource_change(heater.id, PLAN_RESOURCE)
-    publish_resource_change(heater.id, STORM_RESOURCE)
+    ).all()
+    histories = load_usage_histories(heater_ids, get_local_date(now, zone))
+    return [
+        PlanningInput(
+            heater=heater,
+            status=status,
+            check=check,
+            plan=plan or SolarPlan(heater_id=heater.id),
+            history=histories.get(heater.id, []),
+            is_paused=is_planning_paused(heater, status, now),
+        )
+        for status, heater, check, plan in rows
+    ]

@@ -1,16 +1,20 @@
 """Estimates what the planner needs to know about a household."""
 
-from datetime import datetime, timedelta
+from collections import defaultdict
+from collections.abc import Iterable
+from datetime import date, datetime, timedelta
 from statistics import fmean
+from uuid import UUID
+
+from sqlalchemy import select
 
 from hotwell.adapters.models import HeaterStatus
-from hotwell.away.queries import list_away_dates
+from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.heaters.rules import MIN_SOLAR_KW
-from hotwell.local_time import get_local_date
 from hotwell.solar.forecast import DAYTIME_END_HOUR
 from hotwell.solar.planner import HomeProfile
-from hotwell.usage.queries import list_hourly_litres
+from hotwell.usage.models import UsageDay
 from hotwell_adapter import quantities
 
 HISTORY_DAYS = 14
@@ -20,13 +24,34 @@ MORNING_USE_QUANTILE = 0.75
 _NIGHT_LENGTH_DAYS = 0.5
 
 
-def estimate_home_profile(heater: Heater, status: HeaterStatus, now: datetime) -> HomeProfile:
+UsageHistory = list[list[int]]
+"""Litres by local hour, for each recent day."""
+
+
+def load_usage_histories(heater_ids: Iterable[UUID], today: date) -> dict[UUID, UsageHistory]:
+    """Days without any use, such as gaps and away days, are left out."""
+    rows = db.session.execute(
+        select(UsageDay.heater_id, UsageDay.hourly_litres).where(
+            UsageDay.heater_id.in_(list(heater_ids)),
+            UsageDay.date.between(today - timedelta(days=HISTORY_DAYS), today - timedelta(days=1)),
+        )
+    )
+    histories: dict[UUID, UsageHistory] = defaultdict(list)
+    for heater_id, hourly_litres in rows:
+        if any(hourly_litres):
+            histories[heater_id].append(hourly_litres)
+    return histories
+
+
+def estimate_home_profile(
+    heater: Heater, status: HeaterStatus, history: UsageHistory, now: datetime
+) -> HomeProfile:
     """The reference heater in medium mode stands in for whatever the heater does not report."""
     target_l = quantities.calculate_mode_target_l(
         status.heating_mode or quantities.HeatingMode.MEDIUM,
         heater.tank_capacity_l or quantities.REFERENCE_CAPACITY_L,
     )
-    days = _list_recent_days(heater, now) or [[0] * 24]
+    days = history or [[0] * 24]
     hourly_use_l = [fmean(hour_litres) for hour_litres in zip(*days, strict=True)]
     morning_uses_l = sorted(sum(litres[:DAYTIME_END_HOUR]) for litres in days)
     current_hour = now.astimezone(heater.zone).hour
@@ -44,15 +69,3 @@ def estimate_home_profile(heater: Heater, status: HeaterStatus, now: datetime) -
         night_heating_l=max(0, target_l - unheated_morning_l),
         morning_use_l=morning_uses_l[int(len(days) * MORNING_USE_QUANTILE)],
     )
-
-
-def _list_recent_days(heater: Heater, now: datetime) -> list[list[int]]:
-    """Return litres by local hour for each recent day that is neither a gap nor away."""
-    today = get_local_date(now, heater.zone)
-    first, last = today - timedelta(days=HISTORY_DAYS), today - timedelta(days=1)
-    away_dates = list_away_dates(heater, first, last)
-    return [
-        litres
-        for local_date, litres in list_hourly_litres(heater, first, last).items()
-        if local_date not in away_dates
-    ]

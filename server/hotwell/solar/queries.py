@@ -8,7 +8,7 @@ from hotwell.heaters.models import Heater
 from hotwell.local_time import get_local_date
 from hotwell.services import get_services
 from hotwell.solar import planner
-from hotwell.solar.forecast_checks import is_planning_paused
+from hotwell.solar.evening_planning import is_planning_paused
 from hotwell.solar.models import ForecastCheck, StormReserve
 from hotwell.solar.plans import find_plan
 from hotwell.solar.schemas import (

@@ -7,11 +7,10 @@ from hotwell.database import db
 from hotwell.errors import InvalidFieldError
 from hotwell.heaters.models import Heater
 from hotwell.services import get_now
-from hotwell.solar.forecast_checks import publish_forecast_change
+from hotwell.solar.evening_planning import publish_forecast_change
 from hotwell.solar.models import ForecastCheck
-from hotwell.solar.planner import PlanOutcome
 from hotwell.solar.planning_time import find_next_planning_time, is_planning_time
-from hotwell.solar.plans import keep_night_heating
+from hotwell.solar.plans import cancel_plan
 from hotwell.solar.storm_reserve import end_reserve
 from hotwell_adapter.reports import Capability
 
@@ -34,7 +33,7 @@ def apply_heater_update(heater: Heater, changed_names: set[str]) -> None:
         _check_storm_reserve_allowed(heater)
     is_solar_turned_off = "has_solar" in changed_names and not heater.has_solar
     if is_solar_turned_off or (heater.has_solar and heater.home_lat is None):
-        keep_night_heating(heater, PlanOutcome.OFF, get_now())
+        cancel_plan(heater, get_now())
     if not heater.is_storm_reserve_enabled:
         end_reserve(heater, get_now())
     schedule_forecast_check(heater)

@@ -32,7 +32,7 @@ FULL_TANK_SHARE = 0.98
 
 
 def find_reserve(heater: Heater) -> StormReserve | None:
-    return db.session.get(StormReserve, heater.id, populate_existing=True)
+    return db.session.get(StormReserve, heater.id)
 
 
 def start_reserve(heater: Heater, now: datetime) -> None:

@@ -1,11 +1,11 @@
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import DEFAULT, patch
 
 import pytest
 
 from dev.simulator.profiles import LIMITED_DEVICE
 from hotwell.database import db
-from hotwell.solar import plans
+from hotwell.solar import planner
 from hotwell.solar.forecast import Cell
 from tests.solar.solar_home import SOLAR_ON, TOMORROW, SolarHome
 from tests.support.households import run_concurrently
@@ -187,7 +187,24 @@ def test_concurrent_processes_send_one_command(home, clock, run_jobs):
 
 def test_failure_for_one_heater_does_not_stop_the_others(app, fakes, home):
     neighbour = SolarHome(app, fakes)
-    neighbour.update_heater(SOLAR_ON)
-    with patch.object(plans.planner, "choose_start_hour", side_effect=[RuntimeError, 11]):
+    neighbour.update_heater(SOLAR_ON | {"solarKw": 9})
+
+    def fail_for_neighbour(_forecast, profile):
+        if profile.solar_kw == 9:
+            raise RuntimeError("solar_kw=9")
+        return 60
+
+    with patch.object(planner, "calculate_shift_minutes", fail_for_neighbour):
         home.move_clock_to(18)
-    assert {home.get_plan()["outcome"], neighbour.get_plan()["outcome"]} == {None, "shifted"}
+    assert (home.get_plan()["outcome"], neighbour.get_plan()["outcome"]) == ("shifted", None)
+
+
+def test_solar_turned_off_during_the_fetch_gets_no_plan(app, home, fetch):
+    def turn_solar_off(*_arguments):
+        with app.app_context():
+            home.update_heater({"hasSolar": False, "isStormReserveEnabled": True})
+        return DEFAULT
+
+    fetch.side_effect = turn_solar_off
+    home.run_until(18)
+    assert home.list_commands("solar") == []
