@@ -61,8 +61,7 @@ export function SolarCard(): ReactElement {
 function SolarOffDetails({ isAvailable }: { isAvailable: boolean }): ReactElement {
   const { t, heater, now } = useViewContext();
   const shiftDate = useStatusValue((status) => status?.solarShift?.date);
-  const isShiftHeld =
-    shiftDate !== undefined && shiftDate >= getLocalDate(now, heater.timezone);
+  const isShiftHeld = shiftDate !== undefined && shiftDate >= getLocalDate(now, heater.timezone);
   return (
     <>
       <Text color="textSubtle">{t(isAvailable ? "solar.introduction" : "solar.notSupported")}</Text>
