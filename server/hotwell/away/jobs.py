@@ -3,13 +3,14 @@
 from datetime import datetime
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
-from hotwell.adapters.models import HeaterStatus
-from hotwell.away.lifecycle import advance_period, publish_period_change
+from hotwell.away.lifecycle import advance_periods
 from hotwell.away.models import AwayPeriod
 from hotwell.away.queries import find_active_period
-from hotwell.commands.due_work import process_due_heaters
+from hotwell.commands.due_work import LockedHeaters, process_due_batches
 from hotwell.commands.models import Command, CommandOrigin
+from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.heaters.signals import StatusChange
 from hotwell.services import get_now
@@ -18,14 +19,18 @@ from hotwell_adapter.reports import HeatingState
 
 def advance_due_periods(now: datetime) -> None:
     due_heater_ids = select(AwayPeriod.heater_id).where(AwayPeriod.next_run_at <= now)
-    process_due_heaters(due_heater_ids, _advance_active_period)
+    process_due_batches(due_heater_ids, _advance_batch)
 
 
-def _advance_active_period(heater: Heater, status: HeaterStatus, now: datetime) -> None:
-    period = find_active_period(heater)
-    if period is not None and period.next_run_at is not None and period.next_run_at <= now:
-        advance_period(period, status, now)
-        publish_period_change(heater.id)
+def _advance_batch(heaters: LockedHeaters, now: datetime) -> None:
+    periods = db.session.scalars(
+        select(AwayPeriod)
+        .where(AwayPeriod.heater_id.in_([heater.id for heater in heaters]))
+        .where(AwayPeriod.next_run_at <= now)
+        .options(joinedload(AwayPeriod.command))
+        .execution_options(populate_existing=True)
+    )
+    advance_periods(periods.all(), heaters, now)
 
 
 def handle_command_finished(command: Command) -> None:
@@ -35,10 +40,8 @@ def handle_command_finished(command: Command) -> None:
 
 def handle_status_report(heater: Heater, change: StatusChange) -> None:
     previous_state, state = change.previous.heating_state, change.status.heating_state
-    has_resumed = previous_state is not state and previous_state in (
-        HeatingState.STOPPED_AWAY,
-        None,
-    )
+    may_have_been_stopped = previous_state in (HeatingState.STOPPED_AWAY, None)
+    has_resumed = may_have_been_stopped and state is not previous_state
     if change.was_online and not has_resumed:
         return
     period = _mark_period_due(heater)

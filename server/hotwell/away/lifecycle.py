@@ -1,12 +1,13 @@
 """Moves an away period towards what the clock requires. Callers hold the heater's lock."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from hotwell.adapters.models import HeaterStatus
 from hotwell.away.models import AwayPeriod, AwayState
+from hotwell.commands.batch import CommandBatch
+from hotwell.commands.due_work import LockedHeaters
 from hotwell.commands.models import OPEN_STATES, Command, CommandOrigin, CommandState, FailReason
-from hotwell.commands.service import send_command
 from hotwell.errors import ConflictError
 from hotwell.sockets import publish_resource_change
 from hotwell_adapter.commands import AwayStopParams, CommandParams, CommandType
@@ -18,20 +19,27 @@ MAX_ATTEMPT_COUNT = 3
 _RESUME_STATES = (AwayState.RESUMING, AwayState.RESUME_FAILED, AwayState.RESUMED)
 
 
-def publish_period_change(heater_id: UUID) -> None:
-    for resource in ("away-period", "reservations"):
-        publish_resource_change(heater_id, resource)
-
-
-def advance_period(
-    period: AwayPeriod, status: HeaterStatus, now: datetime, user_id: UUID | None = None
+def advance_periods(
+    periods: Iterable[AwayPeriod],
+    heaters: LockedHeaters,
+    now: datetime,
+    user_id: UUID | None = None,
 ) -> None:
     """`user_id` is the user whose request causes any command that this call sends."""
+    batch = CommandBatch(heaters, CommandOrigin.AWAY, user_id)
+    for period in periods:
+        _advance_period(period, batch, now)
+        for resource in ("away-period", "reservations"):
+            publish_resource_change(period.heater_id, resource)
+    batch.send_commands()
+
+
+def _advance_period(period: AwayPeriod, batch: CommandBatch, now: datetime) -> None:
     if period.is_cancelled or now >= period.resumes_at or period.state in _RESUME_STATES:
-        _resume_heating(period, status, user_id)
+        _resume_heating(period, batch)
         _schedule_end(period, now)
     elif now >= period.stops_at or period.state is not AwayState.SCHEDULED:
-        _stop_heating(period, status, user_id)
+        _stop_heating(period, batch)
         period.next_run_at = period.resumes_at
     else:
         period.next_run_at = period.stops_at
@@ -43,18 +51,18 @@ def reset_attempts(period: AwayPeriod) -> None:
         period.attempt_count = 0
 
 
-def _stop_heating(period: AwayPeriod, status: HeaterStatus, user_id: UUID | None) -> None:
+def _stop_heating(period: AwayPeriod, batch: CommandBatch) -> None:
     if period.command is not None and period.command.state is CommandState.DONE:
         period.state = AwayState.STOPPED
         return
     params = AwayStopParams(start=period.start, end=period.end)
-    is_pending = _attempt_command(period, status, CommandType.AWAY_STOP, params, user_id)
+    is_pending = _attempt_command(period, batch, CommandType.AWAY_STOP, params)
     period.state = AwayState.STOPPING if is_pending else AwayState.STOP_FAILED
     if period.command is not None:
         period.has_sent_stop = True
 
 
-def _resume_heating(period: AwayPeriod, status: HeaterStatus, user_id: UUID | None) -> None:
+def _resume_heating(period: AwayPeriod, batch: CommandBatch) -> None:
     if period.state is AwayState.RESUMED:
         return
     period.state = AwayState.RESUMING
@@ -63,10 +71,11 @@ def _resume_heating(period: AwayPeriod, status: HeaterStatus, user_id: UUID | No
         return
     if period.command is not None and period.command.type is CommandType.AWAY_STOP:
         reset_attempts(period)
+    status = batch.heaters[period.heater]
     is_running = status.online and status.heating_state not in (HeatingState.STOPPED_AWAY, None)
     if is_running or not period.has_sent_stop:
         period.state = AwayState.RESUMED
-    elif not _attempt_command(period, status, CommandType.CANCEL_AWAY, CommandParams(), user_id):
+    elif not _attempt_command(period, batch, CommandType.CANCEL_AWAY, CommandParams()):
         period.state = AwayState.RESUME_FAILED
 
 
@@ -77,25 +86,19 @@ def _schedule_end(period: AwayPeriod, now: datetime) -> None:
 
 
 def _attempt_command(
-    period: AwayPeriod,
-    status: HeaterStatus,
-    command_type: CommandType,
-    params: CommandParams,
-    user_id: UUID | None,
+    period: AwayPeriod, batch: CommandBatch, command_type: CommandType, params: CommandParams
 ) -> bool:
     """Send the command if an attempt is due. Return False when it has finally failed."""
     if _is_open(period.command):
         return True
     if period.command is not None and not _is_unanswered(period.command):
         return False
-    if not status.online:
+    if not batch.heaters[period.heater].online:
         return True
     if period.attempt_count >= MAX_ATTEMPT_COUNT:
         return False
     try:
-        period.command = send_command(
-            period.heater, command_type, params, origin=CommandOrigin.AWAY, user_id=user_id
-        )
+        period.command = batch.add_command(period.heater, command_type, params)
     except ConflictError:
         return False
     period.attempt_count += 1

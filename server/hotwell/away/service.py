@@ -3,7 +3,7 @@ from uuid import UUID
 
 from hotwell.adapters.service import lock_status
 from hotwell.away.errors import AwayErrorCode
-from hotwell.away.lifecycle import advance_period, publish_period_change, reset_attempts
+from hotwell.away.lifecycle import advance_periods, reset_attempts
 from hotwell.away.models import AwayPeriod, AwayState
 from hotwell.away.queries import find_active_period
 from hotwell.away.schemas import AwayPeriodRequest
@@ -35,8 +35,7 @@ def save_period(heater: Heater, request: AwayPeriodRequest, user_id: UUID) -> No
     period.start, period.end = request.start, request.end
     db.session.add(period)
     db.session.flush()
-    advance_period(period, status, now, user_id)
-    publish_period_change(heater.id)
+    advance_periods([period], {heater: status}, now, user_id)
     away_changed.send(heater)
 
 
@@ -61,8 +60,7 @@ def cancel_period(heater: Heater, user_id: UUID) -> None:
         return
     now = get_now()
     period.cancelled_on = period.cancelled_on or get_local_date(now, heater.zone)
-    advance_period(period, status, now, user_id)
-    publish_period_change(heater.id)
+    advance_periods([period], {heater: status}, now, user_id)
     away_changed.send(heater)
 
 
@@ -73,8 +71,7 @@ def retry_period(heater: Heater, user_id: UUID) -> None:
     if period is None:
         raise NotFoundError(f"No active away period for heater_id={heater.id}")
     reset_attempts(period)
-    advance_period(period, status, get_now(), user_id)
-    publish_period_change(heater.id)
+    advance_periods([period], {heater: status}, get_now(), user_id)
 
 
 def cancel_away_before_unlink(heater: Heater) -> None:

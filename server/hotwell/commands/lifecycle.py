@@ -5,17 +5,18 @@ from datetime import datetime, timedelta
 from blinker import Signal
 from sqlalchemy import select
 
-from hotwell.adapters.models import HeaterStatus
+from hotwell.adapters.service import get_adapter_room
 from hotwell.commands.confirmation import is_confirmed_by
-from hotwell.commands.due_work import process_due_heaters
+from hotwell.commands.due_work import LockedHeaters, process_due_batches
 from hotwell.commands.models import IS_OPEN, OPEN_STATES, Command, CommandState, FailReason
 from hotwell.commands.schemas import CommandResponse
 from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.heaters.signals import StatusChange
 from hotwell.services import get_now
-from hotwell.sockets import publish_to_household
-from hotwell_adapter.reports import CommandResult
+from hotwell.sockets import emit_after_commit, publish_to_household
+from hotwell_adapter.commands import CommandMessage
+from hotwell_adapter.reports import NAMESPACE, CommandResult
 
 ACCEPTANCE_TIMEOUT = timedelta(seconds=60)
 CONFIRMATION_TIMEOUT = timedelta(seconds=60)
@@ -23,13 +24,20 @@ CONFIRMATION_TIMEOUT = timedelta(seconds=60)
 command_finished = Signal("Sent with the Command when it reaches a terminal state.")
 
 
-def list_open_commands(heater: Heater) -> list[Command]:
-    query = select(Command).where(Command.heater_id == heater.id, IS_OPEN)
+def list_open_commands(*heaters: Heater) -> list[Command]:
+    query = select(Command).where(Command.heater_id.in_([heater.id for heater in heaters]), IS_OPEN)
     return list(db.session.scalars(query.execution_options(populate_existing=True)))
 
 
 def publish_command(command: Command) -> None:
     publish_to_household(command.heater_id, "command", CommandResponse.model_validate(command))
+
+
+def emit_to_adapter(command: Command) -> None:
+    message = CommandMessage(
+        id=command.id, type=command.type, params=command.params, expires_at=command.deadline_at
+    )
+    emit_after_commit("command", message, get_adapter_room(command.heater.adapter_id), NAMESPACE)
 
 
 def change_state(command: Command, state: CommandState, reason: FailReason | None = None) -> None:
@@ -76,9 +84,9 @@ def confirm_commands(heater: Heater, change: StatusChange) -> None:
 
 def time_out_commands(now: datetime) -> None:
     overdue_heater_ids = select(Command.heater_id).where(IS_OPEN, Command.deadline_at <= now)
-    process_due_heaters(overdue_heater_ids, _time_out_heater_commands)
+    process_due_batches(overdue_heater_ids, _time_out_batch)
 
 
-def _time_out_heater_commands(heater: Heater, _status: HeaterStatus, now: datetime) -> None:
-    for command in list_open_commands(heater):
+def _time_out_batch(heaters: LockedHeaters, now: datetime) -> None:
+    for command in list_open_commands(*heaters):
         time_out_if_overdue(command, now)

@@ -1,25 +1,26 @@
 """Starts each reservation's fill once, or records why it was skipped."""
 
-from datetime import datetime, timedelta
-from uuid import uuid5
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
 from hotwell.adapters.models import HeaterStatus
 from hotwell.adapters.status import SILENCE_TIMEOUT
-from hotwell.away.queries import is_paused_for_away
-from hotwell.commands.due_work import process_due_heaters
+from hotwell.away.queries import group_away_dates
+from hotwell.commands.batch import CommandBatch
+from hotwell.commands.due_work import LockedHeaters, process_due_batches
 from hotwell.commands.errors import CommandErrorCode
 from hotwell.commands.models import Command, CommandOrigin, CommandState, FailReason
-from hotwell.commands.service import send_command
 from hotwell.database import db
 from hotwell.errors import ConflictError, ErrorCode
-from hotwell.heaters.models import Heater
 from hotwell.local_time import get_local_date
+from hotwell.notifications.service import Notification, notify_household, notify_households
 from hotwell.reservations.models import Reservation, SkipReason
 from hotwell.reservations.schedule import schedule_next_run
-from hotwell.reservations.service import list_reservations, publish_reservations_change
-from hotwell.reservations.skip_notification import notify_skip
+from hotwell.reservations.service import publish_reservations_change
+from hotwell.reservations.skip_notification import build_skip_notification
 from hotwell_adapter.commands import CommandType, FillBathParams
 from hotwell_adapter.reports import BathState, HeatingState
 
@@ -45,36 +46,73 @@ _REASONS_BY_FAIL_REASON = {
 }
 
 
+@dataclass(frozen=True)
+class _Run:
+    reservation: Reservation
+    ready_at: datetime
+
+    @property
+    def local_date(self) -> date:
+        return get_local_date(self.ready_at, self.reservation.heater.zone)
+
+    @property
+    def command_id(self) -> UUID:
+        """The unique key of the reservation and its scheduled instant."""
+        return uuid5(self.reservation.id, str(self.ready_at.timestamp()))
+
+
 def run_due_reservations(now: datetime) -> None:
     due_heater_ids = select(Reservation.heater_id).where(Reservation.next_run_at <= now)
-    process_due_heaters(due_heater_ids, _run_heater_reservations)
+    process_due_batches(due_heater_ids, _run_batch)
 
 
-def _run_heater_reservations(heater: Heater, status: HeaterStatus, now: datetime) -> None:
-    for reservation in list_reservations(heater):
-        ready_at, run_at = reservation.next_ready_at, reservation.next_run_at
-        if ready_at is not None and run_at is not None and run_at <= now:
-            _run_reservation(reservation, status, ready_at, now)
-
-
-def _run_reservation(
-    reservation: Reservation, status: HeaterStatus, ready_at: datetime, now: datetime
-) -> None:
-    heater = reservation.heater
-    is_paused = is_paused_for_away(heater, get_local_date(ready_at, heater.zone))
-    reason = SkipReason.AWAY if is_paused else _find_skip_reason(status, ready_at, now)
-    if reason is SkipReason.HEATER_OFFLINE and now <= ready_at + MAX_START_DELAY:
-        reservation.next_run_at = now + OFFLINE_RETRY_INTERVAL
+def _run_batch(heaters: LockedHeaters, now: datetime) -> None:
+    runs = _list_due_runs(heaters, now)
+    if not runs:
         return
-    reservation.last_ready_at = ready_at
-    reservation.last_command_id = reservation.last_skip_reason = None
-    reason = reason or _send_fill(reservation, ready_at)
-    # The household expects a daily reservation to pause, so that is not reported.
-    if reason is not None and not (is_paused and reservation.repeat_daily):
-        _record_skip(reservation, reason)
+    dates = [run.local_date for run in runs]
+    away_dates = group_away_dates(heaters, min(dates), max(dates))
+    command_ids = [run.command_id for run in runs]
+    batch = CommandBatch(heaters, CommandOrigin.RESERVATION, command_ids=command_ids)
+    notifications = []
+    for run in runs:
+        is_paused = run.local_date in away_dates[run.reservation.heater_id]
+        if reason := _attempt_run(run, batch, now, is_paused=is_paused):
+            notifications.append(_record_skip(run.reservation, reason))
+    batch.send_commands()
+    if notifications:
+        notify_households(notifications)
+
+
+def _list_due_runs(heaters: LockedHeaters, now: datetime) -> list[_Run]:
+    reservations = db.session.scalars(
+        select(Reservation)
+        .where(Reservation.heater_id.in_([heater.id for heater in heaters]))
+        .where(Reservation.next_run_at <= now)
+        .order_by(Reservation.next_ready_at, Reservation.id)
+        .execution_options(populate_existing=True)
+    )
+    return [_Run(item, item.next_ready_at) for item in reservations if item.next_ready_at]
+
+
+def _attempt_run(
+    run: _Run, batch: CommandBatch, now: datetime, *, is_paused: bool
+) -> SkipReason | None:
+    """Fill, skip, or wait for an offline heater. Return the reason to report, if any."""
+    reservation = run.reservation
+    status = batch.heaters[reservation.heater]
+    reason = SkipReason.AWAY if is_paused else _find_skip_reason(status, run.ready_at, now)
+    if reason is SkipReason.HEATER_OFFLINE and now <= run.ready_at + MAX_START_DELAY:
+        reservation.next_run_at = now + OFFLINE_RETRY_INTERVAL
+        return None
+    reservation.last_ready_at = run.ready_at
+    reservation.last_command = reservation.last_skip_reason = None
+    reason = reason or _add_fill(run, batch)
     reservation.enabled = reservation.repeat_daily
-    schedule_next_run(reservation, max(ready_at, now - MAX_START_DELAY))
-    publish_reservations_change(heater.id)
+    schedule_next_run(reservation, max(run.ready_at, now - MAX_START_DELAY))
+    publish_reservations_change(reservation.heater_id)
+    # The household expects a daily reservation to pause, so that is not reported.
+    return None if is_paused and reservation.repeat_daily else reason
 
 
 def _find_skip_reason(status: HeaterStatus, ready_at: datetime, now: datetime) -> SkipReason | None:
@@ -90,19 +128,15 @@ def _find_skip_reason(status: HeaterStatus, ready_at: datetime, now: datetime) -
     return None
 
 
-def _send_fill(reservation: Reservation, ready_at: datetime) -> SkipReason | None:
-    """The command's ID is the unique key of the reservation and its scheduled instant."""
+def _add_fill(run: _Run, batch: CommandBatch) -> SkipReason | None:
+    reservation = run.reservation
+    params = FillBathParams(temp_c=reservation.temp_c, level=reservation.level)
     try:
-        command = send_command(
-            reservation.heater,
-            CommandType.FILL_BATH,
-            FillBathParams(temp_c=reservation.temp_c, level=reservation.level),
-            origin=CommandOrigin.RESERVATION,
-            command_id=uuid5(reservation.id, str(ready_at.timestamp())),
+        reservation.last_command = batch.add_command(
+            reservation.heater, CommandType.FILL_BATH, params, run.command_id
         )
     except ConflictError as error:
         return _REASONS_BY_ERROR_CODE.get(error.code, SkipReason.REFUSED)
-    reservation.last_command_id = command.id
     return None
 
 
@@ -112,10 +146,10 @@ def handle_command_finished(command: Command) -> None:
     reservation = db.session.scalar(select(Reservation).filter_by(last_command_id=command.id))
     if reservation is not None:
         reason = _REASONS_BY_FAIL_REASON.get(command.fail_reason, SkipReason.REFUSED)
-        _record_skip(reservation, reason)
+        notify_household(_record_skip(reservation, reason))
         publish_reservations_change(command.heater_id)
 
 
-def _record_skip(reservation: Reservation, reason: SkipReason) -> None:
+def _record_skip(reservation: Reservation, reason: SkipReason) -> Notification:
     reservation.last_skip_reason = reason
-    notify_skip(reservation, reason)
+    return build_skip_notification(reservation, reason)

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from hotwell.commands.models import Command
 from hotwell.database import Model
 from hotwell.heaters.models import Heater
 
@@ -47,3 +48,4 @@ class Reservation(Model):
     last_skip_reason: Mapped[SkipReason | None]
 
     heater: Mapped[Heater] = relationship()
+    last_command: Mapped[Command | None] = relationship()

@@ -1,5 +1,5 @@
 from hotwell.localization import Language, LocalizedText
-from hotwell.notifications.service import Notification, NotificationKind, notify_household
+from hotwell.notifications.service import Notification, NotificationKind
 from hotwell.reservations.models import Reservation, SkipReason
 
 _SKIPPED_TITLE = LocalizedText(en="{time} bath skipped", ja="{time}の湯はり予約を見送りました")
@@ -47,7 +47,7 @@ _REASONS = {
 }
 
 
-def notify_skip(reservation: Reservation, reason: SkipReason) -> None:
+def build_skip_notification(reservation: Reservation, reason: SkipReason) -> Notification:
     heater = reservation.heater
     title = _UNCONFIRMED_TITLE if reason is SkipReason.NOT_CONFIRMED else _SKIPPED_TITLE
 
@@ -59,6 +59,4 @@ def notify_skip(reservation: Reservation, reason: SkipReason) -> None:
             ),
         )
 
-    notify_household(
-        Notification(NotificationKind.RESERVATION_SKIPPED, heater, "Reservations", compose_text)
-    )
+    return Notification(NotificationKind.RESERVATION_SKIPPED, heater, "Reservations", compose_text)

@@ -6,7 +6,6 @@ import { Figure } from "@/design-system/atoms/figure";
 import { Row } from "@/design-system/atoms/stack";
 import { Text } from "@/design-system/atoms/text";
 import { usePalette } from "@/design-system/theme";
-import { useIsNarrow } from "@/design-system/use-compact-layout";
 import type { AwayPeriod } from "@/domain/away";
 import { addLocalDays, countDaysBetween, type LocalDate } from "@/domain/local-date";
 import type { Formatter } from "@/i18n/formatter";
@@ -59,7 +58,6 @@ export function AwayCalendarCard(props: Props): ReactElement {
 function Countdown(props: Pick<Props, "period" | "today" | "isStale">): ReactElement {
   const { period, today } = props;
   const { t } = useTranslation();
-  const size = useIsNarrow() ? "figure" : "display";
   const color = props.isStale ? "textSubtle" : "textPrimary";
   const isUpcoming = today < period.start;
   const count = countDaysBetween(today, isUpcoming ? period.start : period.end);
@@ -71,7 +69,7 @@ function Countdown(props: Pick<Props, "period" | "today" | "isStale">): ReactEle
     );
   }
   const unit = t(isUpcoming ? "away.daysToGo" : "away.daysLeft", { count });
-  return <Figure value={String(count)} unit={unit} size={size} color={color} />;
+  return <Figure value={String(count)} unit={unit} color={color} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,7 +7,7 @@ import { Touchable } from "@/design-system/atoms/touchable";
 import { useHaptics } from "@/design-system/haptics";
 import { usePalette } from "@/design-system/theme";
 import { RADII } from "@/design-system/tokens";
-import { useIsNarrow } from "@/design-system/use-compact-layout";
+import { useHasLargeText, useIsNarrow } from "@/design-system/use-compact-layout";
 
 // The fill's edge stays between the option's amount and its name.
 const LOWEST_RATIO = 0.38;
@@ -35,6 +35,7 @@ export function LevelOptions<Value extends string>(props: Props<Value>): ReactEl
   const palette = usePalette();
   const playHaptic = useHaptics();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const isDense = props.options.length > 3;
   return (
     <TileRow role="radiogroup" aria-label={props.label} gap={isDense ? 6 : 10}>
@@ -45,7 +46,7 @@ export function LevelOptions<Value extends string>(props: Props<Value>): ReactEl
           aria-label={[name, amount, caption].filter(Boolean).join(", ")}
           aria-checked={value === props.value}
           disabled={props.isDisabled}
-          style={styles.option}
+          style={[styles.option, hasLargeText && styles.tallOption]}
           onPress={() => {
             playHaptic("selection");
             props.onChange(value);
@@ -73,6 +74,7 @@ export function LevelOptions<Value extends string>(props: Props<Value>): ReactEl
 
 const styles = StyleSheet.create({
   option: { flex: 1, minHeight: 188 },
+  tallOption: { minHeight: 236 },
   level: { flex: 1, paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.card },
   denseLevel: { paddingHorizontal: 2, alignItems: "center" },
   denseText: { alignItems: "center" },

@@ -13,6 +13,8 @@ import { type Accent, SPACING } from "@/design-system/tokens";
 import { useHasLargeText, useIsNarrow } from "@/design-system/use-compact-layout";
 
 const GAUGE_MIN_HEIGHT = 280;
+// Keeps Fill bath on the first screen of a small phone.
+const NARROW_GAUGE_MIN_HEIGHT = 236;
 // Above this ratio the fill can reach the caption.
 const CAPTION_RATIO = 0.7;
 // Longer words would not fit half the screen in the larger type.
@@ -36,7 +38,7 @@ export function GaugeCard({ view, accent, icon, isStale }: Props): ReactElement 
       ratio={view.ratio}
       accent={accent}
       isStale={isStale}
-      style={styles.card}
+      style={[styles.card, isNarrow && !hasLargeText && styles.narrowCard]}
     >
       {view.markerRatio !== undefined && !isStale && !hasLargeText && (
         <Marker ratio={view.markerRatio} color={palette.edge[accent]} />
@@ -86,6 +88,7 @@ function Marker(props: { ratio: number; color: string }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flex: 1, minHeight: GAUGE_MIN_HEIGHT },
+  narrowCard: { minHeight: NARROW_GAUGE_MIN_HEIGHT },
   marker: { position: "absolute", left: 0, right: 0 },
   markerLabel: { position: "absolute", top: 8, left: SPACING.gutter },
 });

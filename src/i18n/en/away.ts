@@ -38,7 +38,7 @@ export const away = {
     reservations: { current: "Reservations paused", upcoming: "Reservations will pause" },
     resume_one: "{{count}} daily bath resumes on {{date}}",
     resume_other: "{{count}} daily baths resume on {{date}}",
-    noBaths: "No reserved bath fills before {{date}}",
+    resumeAll: "They can fill again from {{date}}",
     solar: { current: "Solar heating paused", upcoming: "Solar heating will pause" },
   },
   form: {

@@ -38,7 +38,7 @@ export const away: Translation<typeof en.away> = {
     return: "{{date}}の未明に沸き上げを再開",
     reservations: { current: "予約は一時停止中", upcoming: "予約は一時停止します" },
     resume_other: "毎日の予約{{count}}件は{{date}}に再開",
-    noBaths: "予約の湯はりは{{date}}から",
+    resumeAll: "{{date}}から再開します",
     solar: { current: "太陽光連携は一時停止中", upcoming: "太陽光連携は一時停止します" },
   },
   form: {

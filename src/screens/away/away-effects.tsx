@@ -33,7 +33,7 @@ export function AwayEffects({ dates: { start, end }, hasStarted }: Props): React
         subtitle={
           count
             ? t("away.effects.resume", { count, date: dayAfterReturn })
-            : t("away.effects.noBaths", { date: dayAfterReturn })
+            : t("away.effects.resumeAll", { date: dayAfterReturn })
         }
       />
       {hasSolar && (

@@ -10,6 +10,7 @@ import { getHeaterQueryKey } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
 import { useFormatter } from "@/composition/use-formatter";
 import { useHeater } from "@/composition/use-heater";
+import { useRequestPushPermission } from "@/composition/use-push-permission";
 import { useToast } from "@/design-system/molecules/toast";
 import type { Reservation, ReservationValues } from "@/domain/reservations";
 
@@ -35,6 +36,7 @@ export function useSaveReservation(
   const { api, services } = useContainer();
   const formatter = useFormatter();
   const showToast = useToast();
+  const requestPushPermission = useRequestPushPermission();
   const { id, rules } = useHeater();
   const path = { heater_id: id };
   return useMutation({
@@ -44,6 +46,7 @@ export function useSaveReservation(
         : api.put(ITEM_PATH, { path: { ...path, reservation_id: reservationId }, body }),
     onSuccess(saved) {
       showToast(describeSavedReservation(t, formatter, rules, saved, services.device.getNow()));
+      if (saved.enabled) requestPushPermission();
     },
     onSettled: useRefreshReservations(),
   });

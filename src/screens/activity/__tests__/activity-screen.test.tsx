@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { FlashList } from "@shopify/flash-list";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createCommand } from "@/__tests__/support/fixtures";
 import { HEATER_PATH, pressButton, renderApp } from "@/__tests__/support/render-app";
 
@@ -37,12 +38,14 @@ test("a row follows its command to the end", async () => {
   expect(await screen.findByText("Done")).toBeOnTheScreen();
 });
 
-test("the next page starts before the oldest loaded command", async () => {
+test("the end of the list loads pages until the oldest command", async () => {
   const { server } = await openActivity(
-    Array.from({ length: 70 }, (_, index) =>
-      createCommand({ id: `command-${index}`, sequence: 70 - index, state: "done" }),
+    Array.from({ length: 40 }, (_, index) =>
+      createCommand({ id: `command-${index}`, sequence: 40 - index, state: "done" }),
     ),
   );
-  await pressButton("Show earlier");
-  expect(server.requests.map(({ query }) => query?.before)).toContain(41);
+  await screen.findAllByText("Done");
+  await act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached());
+  await waitFor(() => expect(screen.UNSAFE_getByType(FlashList).props.data).toHaveLength(40));
+  expect(server.requests.flatMap(({ query }) => query?.before ?? [])).toEqual([11]);
 });
