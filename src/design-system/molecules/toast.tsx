@@ -7,8 +7,9 @@ import {
   useEffect,
   useState,
 } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
 import { Icon } from "@/design-system/atoms/icon";
 import { Row } from "@/design-system/atoms/stack";
 import { Text } from "@/design-system/atoms/text";
@@ -53,19 +54,31 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.position, { top: insets.top + 8 }]}>
-          <Row role="status" style={[styles.toast, { backgroundColor: palette.inverse }]}>
-            <Icon
-              name={toast.tone === "success" ? "check-circle" : "error"}
-              color={palette.onInverse}
-            />
-            <Text variant="captionStrong" color="onInverse">
-              {toast.message}
-            </Text>
-          </Row>
-        </View>
+        <WindowOverlay>
+          <View style={[styles.position, { top: insets.top + 8 }]}>
+            <Row role="status" style={[styles.toast, { backgroundColor: palette.inverse }]}>
+              <Icon
+                name={toast.tone === "success" ? "check-circle" : "error"}
+                color={palette.onInverse}
+              />
+              <Text variant="captionStrong" color="onInverse">
+                {toast.message}
+              </Text>
+            </Row>
+          </View>
+        </WindowOverlay>
       )}
     </ToastContext>
+  );
+}
+
+/** iOS presents a sheet in a view controller above the root view, which would cover a toast. */
+function WindowOverlay({ children }: PropsWithChildren): ReactElement {
+  if (Platform.OS !== "ios") return <>{children}</>;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
   );
 }
 
