@@ -32,13 +32,18 @@ function deleteDataOfOtherHeaters({ liveStore, queryClient }: Container, heaters
 /** Fetches what the socket would have delivered. A failure is recorded in the live store. */
 export async function refreshHeater(container: Container, heaterId: string): Promise<void> {
   const { api, liveStore, queryClient, sessionStore } = container;
+  // A request that outlives the foreground or the session says nothing about the present.
+  const { resetCount } = liveStore.getState();
+  const isObsolete = (): boolean =>
+    liveStore.getState().resetCount !== resetCount || sessionStore.getState().token === null;
   try {
     const [status] = await Promise.all([
       api.get("/heaters/{heater_id}/status", { path: { heater_id: heaterId } }),
       refreshCommands(container, heaterId),
     ]);
-    if (sessionStore.getState().token !== null) applyStatus(liveStore, status);
+    if (!isObsolete()) applyStatus(liveStore, status);
   } catch (error) {
+    if (isObsolete()) return;
     if (hasErrorCode(error, "notFound")) {
       await queryClient.invalidateQueries({ queryKey: HEATER_LIST_KEY });
     } else if (!hasErrorCode(error, "unauthorized")) {

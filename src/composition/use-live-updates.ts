@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import type { Container } from "@/composition/container";
 import { refreshHeater } from "@/composition/heater-refresh";
 import { getHeaterQueryKey, HEATER_LIST_KEY } from "@/composition/query-client";
-import { applyCommand, applyStatus } from "@/composition/stores/live-store";
+import { applyCommand, applyStatus, resetConnectionState } from "@/composition/stores/live-store";
 import { useContainer } from "@/composition/use-container";
 import { useOptionalHeater } from "@/composition/use-heater";
 import { useIsForeground } from "@/composition/use-is-foreground";
@@ -65,6 +65,6 @@ function startListening(container: Container): Unsubscribe {
   });
   return () => {
     closeSocket();
-    liveStore.setState({ isSocketConnected: false, isServerReachable: true, currentHeaterIds: [] });
+    resetConnectionState(liveStore);
   };
 }

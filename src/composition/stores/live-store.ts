@@ -7,6 +7,8 @@ export type LiveState = {
   commands: Record<string, Command>;
   /** Heaters whose status has arrived since the app last lost contact with the server. */
   currentHeaterIds: string[];
+  /** Counts resets, so that a request that began before one can be recognised. */
+  resetCount: number;
   isPhoneOnline: boolean;
   isServerReachable: boolean;
   isSocketConnected: boolean;
@@ -21,6 +23,7 @@ export function createLiveStore(): LiveStore {
       statuses: {},
       commands: {},
       currentHeaterIds: [],
+      resetCount: 0,
       isPhoneOnline: true,
       isServerReachable: true,
       isSocketConnected: false,
@@ -40,6 +43,16 @@ export function applyStatus(store: LiveStore, status: HeaterStatus): void {
       isServerReachable: true,
     };
   });
+}
+
+/** Marks every status as cached, because no event arrives until the app listens again. */
+export function resetConnectionState(store: LiveStore): void {
+  store.setState(({ resetCount }) => ({
+    isSocketConnected: false,
+    isServerReachable: true,
+    currentHeaterIds: [],
+    resetCount: resetCount + 1,
+  }));
 }
 
 export function applyCommand(store: LiveStore, command: Command): void {
