@@ -29,18 +29,26 @@ function PdfViewer({ uri, onError }: DocumentViewerProps): ReactElement {
       trustAllCerts={false}
       fitPolicy={0}
       onError={onError}
-      style={styles.viewer}
+      style={styles.pdf}
     />
   );
 }
 
-function HtmlViewer({ uri, onError }: DocumentViewerProps): ReactElement | null {
+/** A web view evaluates this media query against the system's theme, which can differ from the app's. */
+function applyColorScheme(html: string, isDark: boolean): string {
+  return html.replace(
+    /@media \(prefers-color-scheme: dark\)/g,
+    isDark ? "@media all" : "@media not all",
+  );
+}
+
+function HtmlViewer({ uri, isDark, onError }: DocumentViewerProps): ReactElement | null {
   const [html, setHtml] = useState<string>();
   useEffect(() => void new File(uri).text().then(setHtml, onError), [uri, onError]);
   if (html === undefined) return null;
   return (
     <WebView
-      source={{ html }}
+      source={{ html: applyColorScheme(html, isDark) }}
       javaScriptEnabled={false}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
@@ -48,7 +56,7 @@ function HtmlViewer({ uri, onError }: DocumentViewerProps): ReactElement | null 
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={({ url }) => url.startsWith("about:blank")}
       onError={onError}
-      style={styles.viewer}
+      // The default white background stays: a document without colours has black text.
     />
   );
 }
@@ -58,4 +66,4 @@ export const documents: DocumentServices = {
   viewers: { pdf: PdfViewer, html: HtmlViewer },
 };
 
-const styles = StyleSheet.create({ viewer: { flex: 1, backgroundColor: "transparent" } });
+const styles = StyleSheet.create({ pdf: { flex: 1, backgroundColor: "transparent" } });

@@ -12,7 +12,7 @@ jest.mock("expo-file-system", () => ({
       this.uri = parts.join("/");
       this.exists = mockFileUris.has(this.uri);
     }
-    text = async () => "<p>Guide</p>";
+    text = async () => "<style>@media (prefers-color-scheme: dark) {}</style>";
     move = async (destination) => mockFileUris.add(destination.uri);
   },
 }));
@@ -57,4 +57,17 @@ test("the HTML viewer does not navigate away from the document", async () => {
   const { onShouldStartLoadWithRequest } = (await screen.findByTestId("web-view")).props;
   const urls = ["about:blank#care", "https://example.com", "tel:1"];
   expect(urls.map((url) => onShouldStartLoadWithRequest({ url }))).toEqual([true, false, false]);
+});
+
+test.each([
+  [true, "<style>@media all {}</style>"],
+  [false, "<style>@media not all {}</style>"],
+])("the HTML viewer follows the app's theme with isDark=%s", async (isDark, expectedHtml) => {
+  render(<HtmlViewer uri="file:///a.html" isDark={isDark} onError={jest.fn()} />);
+  expect((await screen.findByTestId("web-view")).props.source.html).toBe(expectedHtml);
+});
+
+test("the HTML viewer keeps an opaque background behind black text", async () => {
+  render(<HtmlViewer uri="file:///a.html" isDark onError={jest.fn()} />);
+  expect(await screen.findByTestId("web-view")).not.toHaveStyle({ backgroundColor: "transparent" });
 });
