@@ -15,7 +15,7 @@ export function FormField<Values>({ form, name, onNext, ...props }: Props<Values
   const { value, error, touched } = form.getFieldMeta<string>(name);
   const returnKeyProps: Partial<TextFieldProps> = onNext
     ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: onNext }
-    : { returnKeyType: "go", onSubmitEditing: () => void form.submitForm() };
+    : { returnKeyType: "go", onSubmitEditing: () => form.isSubmitting || form.submitForm() };
   return (
     <TextField
       value={value}
