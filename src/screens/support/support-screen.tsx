@@ -23,8 +23,15 @@ export function SupportScreen(): ReactElement {
   const hasLargeText = useHasLargeText();
   const faq = useFaq();
   const [searchText, setSearchText] = useState("");
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [openId, setOpenId] = useState<string | null>();
   const entries = searchFaq(faq.data ?? [], searchText);
+  // A search's only result is open until the user closes it.
+  const visibleId = openId === undefined && entries.length === 1 ? entries[0]?.id : openId;
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setOpenId(undefined);
+  }
 
   return (
     <TabPage title={t("common.tabs.support")} isScrollable={false}>
@@ -32,11 +39,11 @@ export function SupportScreen(): ReactElement {
         label={t(hasLargeText ? "support.searchShort" : "support.search")}
         clearLabel={t("support.clearSearch")}
         value={searchText}
-        onChange={setSearchText}
+        onChange={changeSearchText}
       />
       <FlashList
         data={entries}
-        extraData={openId}
+        extraData={visibleId}
         keyExtractor={(entry) => entry.id}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -64,8 +71,8 @@ export function SupportScreen(): ReactElement {
                 entry={item}
                 isFirst={isFirst}
                 isLast={entries[index + 1]?.category !== item.category}
-                isOpen={item.id === openId || entries.length === 1}
-                onToggle={() => setOpenId(item.id === openId ? null : item.id)}
+                isOpen={item.id === visibleId}
+                onToggle={() => setOpenId(item.id === visibleId ? null : item.id)}
               />
             </>
           );

@@ -4,6 +4,7 @@ import { ErrorNotice } from "@/components/common/error-notice";
 import { FormField } from "@/components/common/form-field";
 import { useForm } from "@/components/common/use-form";
 import { CategoryChips, type TicketCategory } from "@/components/support/category-chips";
+import { getHeaterQueryKey } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
 import { useSession } from "@/composition/use-stores";
@@ -16,8 +17,11 @@ import { TICKETS_KEY } from "@/screens/support/use-support-queries";
 
 type Draft = { category: TicketCategory; message: string };
 
-// The draft is kept in the query cache, so that it outlives the screen but not the session.
-const DRAFT_KEY = ["draft", "ticket"];
+function createInitialDraft(savedDraft: Draft | undefined, faultTitle: string | undefined): Draft {
+  const draft = savedDraft ?? { category: "fault", message: "" };
+  if (faultTitle === undefined || draft.message.includes(faultTitle)) return draft;
+  return { category: "fault", message: `${faultTitle}\n${draft.message}` };
+}
 
 export function TicketForm(props: { maxLength: number; faultTitle?: string }): ReactElement {
   const { t } = useTranslation();
@@ -25,13 +29,10 @@ export function TicketForm(props: { maxLength: number; faultTitle?: string }): R
   const heater = useHeater();
   const email = useSession((session) => session.user?.email ?? "");
   const showToast = useToast();
-  const savedDraft = queryClient.getQueryData<Draft>(DRAFT_KEY);
-  const newDraft: Draft = {
-    category: "fault",
-    message: props.faultTitle ? `${props.faultTitle}\n` : "",
-  };
+  // The draft is kept in the query cache, so that it outlives the screen but not the session.
+  const draftKey = useMemo(() => getHeaterQueryKey(heater.id, "ticket-draft"), [heater.id]);
   const form = useForm<Draft>({
-    initialValues: savedDraft?.message ? savedDraft : newDraft,
+    initialValues: createInitialDraft(queryClient.getQueryData(draftKey), props.faultTitle),
     rules: { message: checkRequired },
     validate: ({ message }) =>
       message.trim().length > props.maxLength
@@ -39,6 +40,7 @@ export function TicketForm(props: { maxLength: number; faultTitle?: string }): R
         : {},
     async onSubmit() {
       await api.post("/support/tickets", { body: request });
+      queryClient.removeQueries({ queryKey: draftKey });
       form.resetForm({ values: { category: request.category, message: "" } });
       showToast(t("support.contact.stored"));
       await queryClient.invalidateQueries({ queryKey: TICKETS_KEY });
@@ -49,10 +51,11 @@ export function TicketForm(props: { maxLength: number; faultTitle?: string }): R
     () => ({ ...form.values, id: services.device.createUuid(), heaterId: heater.id }),
     [form.values, services, heater.id],
   );
-  useEffect(
-    () => void queryClient.setQueryData(DRAFT_KEY, form.values),
-    [queryClient, form.values],
-  );
+  const hasTypedText = !["", props.faultTitle].includes(form.values.message.trim());
+  useEffect(() => {
+    if (hasTypedText) queryClient.setQueryData(draftKey, form.values);
+    else queryClient.removeQueries({ queryKey: draftKey });
+  }, [queryClient, draftKey, form.values, hasTypedText]);
 
   return (
     <>
@@ -67,6 +70,7 @@ export function TicketForm(props: { maxLength: number; faultTitle?: string }): R
         label={t("support.contact.message")}
         placeholder={t("support.contact.placeholder")}
         hint={t("support.contact.replyTo", { email })}
+        readOnly={form.isSubmitting}
         multiline
       />
       <Notice

@@ -17,11 +17,12 @@ import { TICKETS_KEY, useTickets } from "@/screens/support/use-support-queries";
 
 export function TicketHistory(): ReactElement | null {
   const { t } = useTranslation();
-  const { data: tickets = [] } = useTickets();
-  if (tickets.length === 0) return null;
+  const { data: tickets = [], error } = useTickets();
+  if (tickets.length === 0 && error === null) return null;
   return (
     <>
       <SectionLabel>{t("support.contact.history")}</SectionLabel>
+      <ErrorNotice error={error} />
       {tickets.map((ticket) => (
         <TicketCard key={ticket.id} ticket={ticket} />
       ))}

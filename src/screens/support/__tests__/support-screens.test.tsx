@@ -48,7 +48,7 @@ async function submitMessage(message, replies) {
 
 test("a search without a match offers Contact", async () => {
   await openSupport();
-  await typeText("Search questions or error codes", "warranty");
+  await typeText(/^Search/, "warranty");
   await screen.findByText("No answer found");
   expect(screen.getByRole("button", { name: "Contact us" })).toBeOnTheScreen();
 });
@@ -76,6 +76,41 @@ test("a draft survives leaving the screen", async () => {
   await pressButton("Back");
   await pressButton("Contact us");
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue("No hot water");
+});
+
+test("a later fault replaces the code of an earlier one in an untouched message", async () => {
+  const app = await renderApp({ replies: REPLIES, status: createStatus({ errorCode: "U22" }) });
+  await pressButton("What to do");
+  await pressButton("Contact us");
+  await pressButton("Back");
+  await app.emitStatus({ errorCode: "H54" });
+  await pressButton("What to do");
+  await pressButton("Contact us");
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(/^[^\n]*H54\s*$/);
+});
+
+test("a fault's code is added to an existing draft", async () => {
+  const app = await submitMessage("No hot water");
+  await pressButton("Back");
+  await openTab("Home");
+  await app.emitStatus({ errorCode: "U22" });
+  await pressButton("What to do");
+  await pressButton("Contact us");
+  expect(await screen.findByLabelText("Message")).toHaveDisplayValue(/U22\sNo hot water$/);
+});
+
+test("a failure to load past tickets is shown", async () => {
+  await openSupport({ "GET /support/tickets": new ApiError("rateLimited", "") });
+  await pressButton("Contact us");
+  expect(await screen.findByText("Your messages")).toBeOnTheScreen();
+});
+
+test("a search's only result can be closed", async () => {
+  await openSupport();
+  await typeText(/^Search/, "valve");
+  await screen.findByText("Open the valve");
+  await pressButton("No supply");
+  expect(screen.queryByText("Open the valve")).toBeNull();
 });
 
 test("a failed ticket is sent again without retyping", async () => {
