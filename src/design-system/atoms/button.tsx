@@ -30,7 +30,7 @@ function getSurfaceStyle(variant: Variant, palette: Palette): ViewStyle {
     primary: { backgroundColor: palette.inverse },
     secondary: { borderWidth: 1, borderColor: palette.divider },
     destructive: { backgroundColor: palette.errorBackground },
-    plain: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4 },
+    plain: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 4, flexShrink: 1 },
   };
   return surfaces[variant];
 }
