@@ -49,3 +49,10 @@ test("notification preferences", async ({ phone, page, household, context }) => 
   await context.setOffline(true);
   await captureScreen(page, "notifications-offline");
 });
+
+test("this phone's rows in Settings", async ({ phone, page, household }) => {
+  await phone.openSignedIn(household.session);
+  await openLink(phone, "hotwell://settings");
+  await phone.getText("9 of 9 on").scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-permissions");
+});
