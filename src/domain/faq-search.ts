@@ -31,12 +31,11 @@ export function findFaultEntry(entries: FaqEntry[], errorCode: string): FaqEntry
 }
 
 export function searchFaq(entries: FaqEntry[], query: string): FaqEntry[] {
-  if (ERROR_CODE_PATTERN.test(normalizeErrorCode(query))) {
-    return entries.filter((entry) => entry === findFaultEntry(entries, query));
-  }
   const terms = normalizeForSearch(query).split(/[\s?]+/);
-  return entries.filter((entry) => {
-    const text = normalizeForSearch(`${entry.question} ${entry.answer}`);
+  const matches = entries.filter((entry) => {
+    const text = normalizeForSearch([entry.question, entry.answer, ...entry.errorCodes].join(" "));
     return terms.every((term) => text.includes(term));
   });
+  if (matches.length > 0 || !ERROR_CODE_PATTERN.test(normalizeErrorCode(query))) return matches;
+  return entries.filter((entry) => entry === findFaultEntry(entries, query));
 }
