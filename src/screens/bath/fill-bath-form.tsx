@@ -16,7 +16,7 @@ import { Notice } from "@/design-system/molecules/notice";
 import { findFillRefusal, hasScaldRisk, isBathFull, resolveBathSettings } from "@/domain/bath";
 import { HotWaterNotice } from "@/screens/bath/hot-water-notice";
 import { StopBathButton } from "@/screens/bath/stop-bath-button";
-import { type CommandSender, describeProgress } from "@/screens/hooks/use-command";
+import { type CommandSender, useBathProgressLabel } from "@/screens/hooks/use-command";
 
 type Props = { fill: CommandSender; onFilling(): void };
 
@@ -41,7 +41,7 @@ export function FillBathForm({ fill, onFilling }: Props): ReactElement {
   const isScalding = hasScaldRisk(heater.rules, settings.tempC);
   const isRefused = status !== undefined && findFillRefusal(heater.rules, status) !== null;
   const isBlocked = availability !== "live" || isRefused;
-  const progressLabel = openCommand ? describeProgress(t, openCommand.state) : fill.progressLabel;
+  const progressLabel = useBathProgressLabel() ?? fill.progressLabel;
   const submitLabel =
     settings.tempC === null ? t("bath.fill") : t("bath.fillAt", { tempC: settings.tempC });
 
@@ -56,7 +56,11 @@ export function FillBathForm({ fill, onFilling }: Props): ReactElement {
             message={t("bath.confirm.full")}
           />
         )}
-        <Button label={t("bath.confirm.submit")} onPress={form.submitForm} />
+        <Button
+          label={t("bath.confirm.submit")}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
         <Button
           variant="secondary"
           label={t("bath.confirm.change")}

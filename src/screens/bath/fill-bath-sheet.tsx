@@ -26,6 +26,7 @@ export function FillBathSheet(): ReactElement {
   const canControl = heater.canOperate && hasCapability(heater, "fillBath");
   const canReheat = hasCapability(heater, "reheatBath");
   const state = status?.bathState;
+  const offersReheat = canControl && state === "keepingWarm";
   const showsProgress =
     state === "filling" || ((state === "keepingWarm" || state === "reheating") && !isRefilling);
 
@@ -39,13 +40,9 @@ export function FillBathSheet(): ReactElement {
           isStale={availability !== "live"}
         />
         <UnavailableNotice availability={availability} />
-        {canControl &&
-          state === "keepingWarm" &&
-          (canReheat ? (
-            <ReheatButton variant="primary" />
-          ) : (
-            <Notice icon="dialpad" message={t("bath.panel.reheat")} />
-          ))}
+        {fill.errorMessage && <Notice tone="warning" message={fill.errorMessage} />}
+        {offersReheat && canReheat && <ReheatButton variant="primary" />}
+        {offersReheat && !canReheat && <Notice icon="dialpad" message={t("bath.panel.reheat")} />}
         {canControl && <StopBathButton />}
         {canControl && isBathFull(status) && (
           <Button

@@ -2,11 +2,11 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { UnavailableNotice } from "@/components/common/unavailable-notice";
-import { useAvailability, useOpenBathCommand, useStatusValue } from "@/composition/use-heater";
+import { useAvailability, useStatusValue } from "@/composition/use-heater";
 import { Button } from "@/design-system/atoms/button";
 import { Notice } from "@/design-system/molecules/notice";
 import { findReheatRefusal } from "@/domain/bath";
-import { describeProgress, useCommand } from "@/screens/hooks/use-command";
+import { useBathProgressLabel, useCommand } from "@/screens/hooks/use-command";
 import { CommandSheet } from "@/screens/layout/command-sheet";
 
 export function ReheatBathSheet(): ReactElement {
@@ -14,10 +14,9 @@ export function ReheatBathSheet(): ReactElement {
   const navigation = useNavigation();
   const availability = useAvailability();
   const refusal = useStatusValue(findReheatRefusal);
-  const openCommand = useOpenBathCommand();
   const reheat = useCommand();
   const isLive = availability === "live";
-  const progressLabel = openCommand ? describeProgress(t, openCommand.state) : reheat.progressLabel;
+  const progressLabel = useBathProgressLabel() ?? reheat.progressLabel;
   const showProgress = (): void => navigation.dispatch(StackActions.replace("FillBath"));
 
   return (

@@ -2,12 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionTile } from "@/components/home/action-tile";
-import {
-  useAvailability,
-  useHeater,
-  useOpenBathCommand,
-  useStatusValue,
-} from "@/composition/use-heater";
+import { useAvailability, useHeater, useStatusValue } from "@/composition/use-heater";
 import { Button } from "@/design-system/atoms/button";
 import { TileRow } from "@/design-system/atoms/stack";
 import { Notice } from "@/design-system/molecules/notice";
@@ -15,7 +10,7 @@ import { isBathFull } from "@/domain/bath";
 import { hasCapability } from "@/domain/heater";
 import { StopBathButton } from "@/screens/bath/stop-bath-button";
 import { useCanReachServer } from "@/screens/hooks/use-can-reach-server";
-import { describeProgress } from "@/screens/hooks/use-command";
+import { useBathProgressLabel } from "@/screens/hooks/use-command";
 
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +59,7 @@ function BathAction(): ReactElement {
   const isLive = useAvailability() === "live";
   const isFilling = useStatusValue((status) => status?.bathState === "filling");
   const isFull = useStatusValue(isBathFull);
-  const openCommand = useOpenBathCommand();
+  const progressLabel = useBathProgressLabel();
 
   if (!hasCapability(heater, "fillBath")) {
     return <Notice icon="dialpad" message={t("bath.panel.fill")} />;
@@ -73,8 +68,8 @@ function BathAction(): ReactElement {
   const restingLabel = t(isFull ? "bath.manage" : "bath.fill");
   return (
     <Button
-      icon={openCommand ? "hourglass-top" : "bathtub"}
-      label={openCommand ? describeProgress(t, openCommand.state) : restingLabel}
+      icon={progressLabel ? "hourglass-top" : "bathtub"}
+      label={progressLabel ?? restingLabel}
       isDisabled={!isLive}
       onPress={() => navigation.navigate("FillBath")}
     />

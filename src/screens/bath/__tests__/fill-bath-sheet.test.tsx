@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createCommand, createStatus } from "@/__tests__/support/fixtures";
 import { HEATER_PATH, pressButton, renderApp } from "@/__tests__/support/render-app";
 
@@ -61,4 +61,36 @@ test.each([40, 65, null])("tankRemainingL=%p offers extra heating", async (tankR
   await openSheet({ tankRemainingL });
   await pressButton("Add extra heating");
   expect(screen.getByRole("button", { name: "Heat 100 L now" })).toBeOnTheScreen();
+});
+
+test("a fill that runs although it failed shows the reason with its progress", async () => {
+  const { emitCommand, emitStatus, listSentCommands } = await openSheet();
+  await pressButton("Fill at 41 °C");
+  await emitStatus({ bathState: "filling" });
+  await emitCommand(
+    createCommand({ ...listSentCommands()[0], state: "failed", failReason: "valueRejected" }),
+  );
+  expect(await screen.findByText(/didn't accept that setting/)).toBeOnTheScreen();
+  expect(screen.getByText("Your bath is filling")).toBeOnTheScreen();
+});
+
+test("losing the connection ends the wait for the heater", async () => {
+  const { container } = await openSheet();
+  await pressButton("Fill at 41 °C");
+  await screen.findByRole("button", { name: "Waiting for the heater…" });
+  await act(async () => container.liveStore.setState({ isPhoneOnline: false }));
+  expect(await screen.findByText(/No answer from Hotwell/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { busy: true })).toBeNull();
+});
+
+test("a double tap on the scald confirmation sends one command", async () => {
+  const { listSentCommands } = await openSheet();
+  for (let count = 0; count < 3; count++) await pressButton("Warmer");
+  await pressButton("Fill at 44 °C");
+  const button = screen.getByRole("button", { name: "Fill anyway" });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(listSentCommands()).toHaveLength(1);
 });

@@ -3,6 +3,8 @@ import { LIMITED_HEATER } from "@/__tests__/support/control-fixtures";
 import { createCommand, createStatus } from "@/__tests__/support/fixtures";
 import { HEATER_PATH, pressButton, renderApp } from "@/__tests__/support/render-app";
 
+import { ApiError } from "@/domain/api-error";
+
 const COMMAND_ROUTE = `POST ${HEATER_PATH}/commands`;
 
 async function openSheet(buttonName, status = {}, options = {}) {
@@ -60,4 +62,18 @@ test("a clamped mode fails, and the sheet shows the heater's real mode", async (
 test("a heater without modes points to the wall panel", async () => {
   await openSheet(/^Heating, /, { heatingMode: null }, { heater: LIMITED_HEATER });
   expect(screen.getByText(/Use the wall panel to change how much/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["unreachable", 1],
+  ["tankFull", 2],
+])("two tries that end with %s use %d command IDs", async (code, expectedCount) => {
+  const replies = { [COMMAND_ROUTE]: new ApiError(code, "refused") };
+  const { listSentCommands } = await openSheet("Extra heating", {}, { replies });
+  for (let count = 0; count < 2; count++) {
+    await pressButton("Heat 100 L now");
+    await screen.findByText(/No answer from Hotwell|already full/);
+  }
+  const ids = listSentCommands().map(({ id }) => id);
+  expect([ids.length, new Set(ids).size]).toEqual([2, expectedCount]);
 });
