@@ -23,22 +23,24 @@ export function ForecastSummary({ view }: { view: ForecastView }): ReactElement 
       {view.notices.map((notice) => (
         <Notice key={notice.message} {...notice} />
       ))}
-      <Column gap={4}>
-        {view.confirmation !== undefined && (
-          <Row gap={6}>
-            <Icon name="check-circle" size={16} color={palette.edge.saving} />
-            <Text variant="caption">{view.confirmation}</Text>
-          </Row>
-        )}
-        {view.footnote !== undefined && (
-          <Row gap={6}>
-            <Icon name="update" size={16} color={palette.textSubtle} />
-            <Text variant="caption" color="textSubtle">
-              {view.footnote}
-            </Text>
-          </Row>
-        )}
-      </Column>
+      {(view.confirmation ?? view.footnote) !== undefined && (
+        <Column gap={4}>
+          {view.confirmation !== undefined && (
+            <Row gap={6}>
+              <Icon name="check-circle" size={16} color={palette.edge.saving} />
+              <Text variant="caption">{view.confirmation}</Text>
+            </Row>
+          )}
+          {view.footnote !== undefined && (
+            <Row gap={6}>
+              <Icon name="update" size={16} color={palette.textSubtle} />
+              <Text variant="caption" color="textSubtle">
+                {view.footnote}
+              </Text>
+            </Row>
+          )}
+        </Column>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   type StormReserve,
   type ViewContext,
 } from "@/components/solar/forecast-view";
+import type { HeaterStatus } from "@/domain/api-types";
 import { hasCapability } from "@/domain/heater";
 
 export function describeStormForecast(context: ViewContext, reserve: StormReserve): ForecastView {
@@ -40,6 +41,7 @@ export function describeStormForecast(context: ViewContext, reserve: StormReserv
 export function describeStormPhase(
   context: ViewContext,
   reserve: StormReserve,
+  currentMode: HeaterStatus["heatingMode"],
 ): ForecastNotice | null {
   const { t, formatter, heater, isHeaterOffline, now } = context;
   const { phase, previousMode, endsAt } = reserve;
@@ -48,6 +50,10 @@ export function describeStormPhase(
     const key = hasCapability(heater, "setHeatingMode") ? "pendingMode" : "pendingExtraHeat";
     const message = t(`solar.storm.${isHeaterOffline ? "heaterOffline" : key}`);
     return { tone: "info", icon: "schedule", message };
+  }
+  if (phase === "filling" && currentMode !== null && currentMode !== "max") {
+    const message = t("solar.storm.overridden", { mode: t(`home.heating.mode.${currentMode}`) });
+    return { tone: "warning", icon: "warning", message };
   }
   const moment = formatter.formatMoment(endsAt, now);
   if (previousMode === null) {

@@ -32,7 +32,7 @@ export const solar = {
     nextCheck: "Next forecast check: {{moment}}",
     checking: "Checking the forecast…",
     shifted: "{{day}}, heating moves to {{start}} – {{end}}",
-    planned: "{{day}}, heating is planned for {{start}} – {{end}}",
+    planned: "{{day}}, the plan is {{start}} – {{end}}",
     shiftedStart: "{{day}}, daytime heating starts at {{start}}",
     plannedStart: "{{day}}, daytime heating is planned from {{start}}",
     nightHeating: "{{day}}, heating stays at night",
@@ -80,6 +80,7 @@ export const solar = {
     heaterOffline: "The heater is offline. It is asked to fill the tank when it reconnects.",
     filling: "The heater fills the tank by {{moment}}.",
     fillingThenRestoring: "The heater fills the tank by {{moment}}. It then returns to {{mode}}.",
+    overridden: "Someone changed heating to {{mode}}, so the tank won't be filled.",
     restoring: "Heating returns to {{mode}} as soon as the heater confirms.",
   },
 } as const;

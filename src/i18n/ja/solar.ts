@@ -83,6 +83,7 @@ export const solar: Translation<typeof en.solar> = {
     heaterOffline: "給湯機がオフラインです。再接続したときに満タンの指示を送ります。",
     filling: "{{moment}} までに満タンにします。",
     fillingThenRestoring: "{{moment}} までに満タンにし、その後「{{mode}}」に戻します。",
+    overridden: "沸き上げが「{{mode}}」に変更されたため、満タンにはなりません。",
     restoring: "給湯機の確認がとれしだい「{{mode}}」に戻ります。",
   },
 };

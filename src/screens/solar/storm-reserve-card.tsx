@@ -4,6 +4,7 @@ import { ForecastAttribution } from "@/components/solar/forecast-attribution";
 import { ForecastSummary } from "@/components/solar/forecast-summary";
 import { findForecastBlocker, type StormReserve } from "@/components/solar/forecast-view";
 import { describeStormForecast, describeStormPhase } from "@/components/solar/storm-reserve-view";
+import { useStatusValue } from "@/composition/use-heater";
 import { useRequestPushPermission } from "@/composition/use-push-permission";
 import { Skeleton } from "@/design-system/atoms/skeleton";
 import { Text } from "@/design-system/atoms/text";
@@ -24,7 +25,8 @@ export function StormReserveCard(): ReactElement {
   const isOn = heater.isStormReserveEnabled;
   const isAvailable =
     isOn || hasCapability(heater, "setHeatingMode") || hasCapability(heater, "extraHeat");
-  const phaseNotice = query.data && describeStormPhase(context, query.data);
+  const currentMode = useStatusValue((status) => status?.heatingMode ?? null);
+  const phaseNotice = query.data && describeStormPhase(context, query.data, currentMode);
 
   function changeReserve(isStormReserveEnabled: boolean): void {
     const update = { isStormReserveEnabled };

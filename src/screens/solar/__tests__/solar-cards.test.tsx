@@ -84,8 +84,13 @@ test.each([
   ["pending", { ...STORM, phase: "pending" }, /^Waiting for the heater to confirm a full tank/],
   ["filling", { ...STORM, phase: "filling" }, /by 07:00 tomorrow. It then returns to Medium/],
 ])("a storm reserve that is %s says so", async (_state, reserve, expectedText) => {
-  await renderAutomation({ heater: STORM_ON, reserve });
+  await renderAutomation({ heater: STORM_ON, status: { heatingMode: "max" }, reserve });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a storm reserve does not promise a full tank after someone lowers the mode", async () => {
+  await renderAutomation({ heater: STORM_ON, reserve: { ...STORM, phase: "filling" } });
+  expect(await screen.findByText(/^Someone changed heating to Medium/)).toBeOnTheScreen();
 });
 
 test("a storm reserve that is off still shows a mode that is not restored yet", async () => {
