@@ -1,5 +1,7 @@
+import "@/i18n/intl-polyfills";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { Appearance } from "react-native";
 import { App } from "@/app";
 import { createContainer } from "@/composition/container";
 import { handleGeofenceEvent, refreshGeofences } from "@/composition/geofences";
@@ -18,5 +20,10 @@ defineBackgroundRefresh(async () => {
 });
 defineGeofenceTask((event) => handleGeofenceEvent(container, event));
 showNotificationsInForeground();
+
+// Native dialogs and pickers follow the theme that is chosen in Settings.
+container.preferencesStore.subscribe(({ theme }) =>
+  Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+);
 
 registerRootComponent(() => createElement(App, { container }));

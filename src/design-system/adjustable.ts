@@ -11,7 +11,8 @@ export function createAdjustableProps(
 ): ViewProps {
   return {
     accessible: true,
-    role: "slider",
+    // iOS gives its adjustable trait for this prop, but not for role="slider".
+    accessibilityRole: "adjustable",
     "aria-label": label,
     "aria-valuemin": min,
     "aria-valuemax": max,

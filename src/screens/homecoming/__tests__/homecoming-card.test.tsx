@@ -31,7 +31,7 @@ async function openCard({
 }
 
 const getSwitch = () => screen.getByRole("switch", { name: "Homecoming" });
-const getSlider = () => screen.getByRole("slider", { name: "Distance from home" });
+const getSlider = () => screen.getByRole("adjustable", { name: "Distance from home" });
 const incrementRadius = () =>
   act(async () =>
     fireEvent(getSlider(), "accessibilityAction", { nativeEvent: { actionName: "increment" } }),
