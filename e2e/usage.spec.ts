@@ -44,6 +44,8 @@ test("the export holds the seeded 90 days", async ({ phone, page, server }) => {
 });
 
 test("the week stays readable after a restart offline", async ({ phone, page, server }) => {
+  // Offline, the preview cannot read the moved clock of the server.
+  await page.clock.setSystemTime(await server.getNowMs());
   await phone.openSignedIn(await signInToSeededHousehold(server));
   await phone.openTab("Usage");
   await phone.getText("Hot water used").waitFor();
@@ -52,4 +54,22 @@ test("the week stays readable after a restart offline", async ({ phone, page, se
   await phone.openTab("Usage");
   await expect(phone.getText("Showing what was saved")).toBeVisible();
   await expect(phone.getText("Hot water used")).toBeVisible();
+});
+
+test("a slide across the month selects the day under the finger", async ({
+  phone,
+  page,
+  server,
+}) => {
+  await phone.openSignedIn(await signInToSeededHousehold(server));
+  await phone.openTab("Usage");
+  await page.getByRole("radio", { name: "Month" }).click();
+  await phone.tap("Previous month");
+  const getBar = (day: number) => page.getByRole("radio", { name: new RegExp(`^\\w+ ${day} `) });
+  await getBar(3).hover();
+  const { x, y, width, height } = await getBar(20).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+  await expect(getBar(20)).toBeChecked();
 });
