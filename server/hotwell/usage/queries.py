@@ -49,15 +49,6 @@ def list_daily_usage(heater: Heater, first: date, last: date) -> list[DailyUsage
     ]
 
 
-def list_hourly_litres(heater: Heater, first: date, last: date) -> dict[date, list[int]]:
-    """Return 24 values by local hour for each date from `first` to `last` that is not a gap."""
-    return {
-        day.date: day.hourly_litres
-        for day, missing_hours in list_days_with_missing_hours(heater, first, last)
-        if not _is_gap(missing_hours)
-    }
-
-
 def list_days_with_missing_hours(
     heater: Heater, first: date, last: date
 ) -> list[tuple[UsageDay, list[int]]]:

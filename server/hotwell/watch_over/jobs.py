@@ -1,6 +1,6 @@
 import logging
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from functools import partial
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from hotwell.adapters.models import HeaterStatus
-from hotwell.away.queries import is_paused_for_away
+from hotwell.away.queries import group_away_dates
 from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.local_time import find_next_occurrence, get_local_date
@@ -31,6 +31,10 @@ class _DueCheck:
     setting: WatchSetting
     status: HeaterStatus
     evidence: Evidence
+
+    @property
+    def local_date(self) -> date:
+        return get_local_date(self.evidence.window_end, self.setting.heater.zone)
 
 
 def run_due_checks(now: datetime) -> None:
@@ -61,12 +65,7 @@ def _run_isolating_failures(due_checks: list[_DueCheck], now: datetime) -> list[
     heater_ids = [due.setting.heater_id for due in due_checks]
     try:
         with db.session.begin_nested():
-            recipients = group_recipients_by_heater(heater_ids)
-            with db.session.no_autoflush:
-                reports = [_record_check(due, now) for due in due_checks]
-            send_notifications(
-                [(report, recipients[key]) for report, key in zip(reports, heater_ids, strict=True)]
-            )
+            _run_checks(due_checks, now)
     except Exception:
         if len(due_checks) > 1:
             return [key for due in due_checks for key in _run_isolating_failures([due], now)]
@@ -75,16 +74,31 @@ def _run_isolating_failures(due_checks: list[_DueCheck], now: datetime) -> list[
     return []
 
 
-def _record_check(due: _DueCheck, now: datetime) -> Notification:
+def _run_checks(due_checks: list[_DueCheck], now: datetime) -> None:
+    heaters = [due.setting.heater for due in due_checks]
+    dates = [due.local_date for due in due_checks]
+    away_dates = group_away_dates(heaters, min(dates), max(dates))
+    recipients = group_recipients_by_heater(heater.id for heater in heaters)
+    send_notifications(
+        [
+            (
+                _record_check(due, due.local_date in away_dates[heater.id], now),
+                recipients[heater.id],
+            )
+            for due, heater in zip(due_checks, heaters, strict=True)
+        ]
+    )
+
+
+def _record_check(due: _DueCheck, is_away: bool, now: datetime) -> Notification:
     setting, heater, evidence = due.setting, due.setting.heater, due.evidence
-    local_date = get_local_date(evidence.window_end, heater.zone)
     check = WatchCheck(
         heater_id=heater.id,
         scheduled_at=evidence.window_end,
-        date=local_date,
+        date=due.local_date,
         result=decide_result(evidence, heater, due.status),
         last_use_at=evidence.last_use_at,
-        is_away=is_paused_for_away(heater, local_date),
+        is_away=is_away,
         is_late=now - evidence.window_end > MAX_PUNCTUAL_DELAY,
     )
     db.session.add(check)
@@ -92,4 +106,4 @@ def _record_check(due: _DueCheck, now: datetime) -> Notification:
     setting.next_check_at = find_next_occurrence(setting.time, heater.zone, check.scheduled_at)
     publish_resource_change(heater.id, "watch-setting")
     compose = partial(compose_report, heater, check, evidence, now)
-    return Notification(NotificationKind.WATCH_OVER, heater, f"Usage?date={local_date}", compose)
+    return Notification(NotificationKind.WATCH_OVER, heater, f"Usage?date={check.date}", compose)
