@@ -72,4 +72,6 @@ test("a slide across the month selects the day under the finger", async ({
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
   await page.mouse.up();
   await expect(getBar(20)).toBeChecked();
+  await getBar(9).click();
+  await expect(getBar(9)).toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -28,6 +28,7 @@ export function UsageCharts(props: Props): ReactElement {
   const { t } = useTranslation();
   const playHaptic = useHaptics();
   const [width, setWidth] = useState(0);
+  const hasSlid = useRef(false);
   const shared = { columns, selectedKey, width };
 
   function selectColumn(column: ChartColumn | undefined): void {
@@ -36,11 +37,23 @@ export function UsageCharts(props: Props): ReactElement {
     props.onSelect(column.key);
   }
 
+  /** The release that ends a slide can also press the column on which the slide began. */
+  function pressColumn(column: ChartColumn): void {
+    if (!hasSlid.current) selectColumn(column);
+    hasSlid.current = false;
+  }
+
   const slide = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SLIDE_THRESHOLD, SLIDE_THRESHOLD])
     .failOffsetY([-SLIDE_THRESHOLD, SLIDE_THRESHOLD])
-    .onUpdate(({ x }) => selectColumn(columns[Math.floor((x / width) * columns.length)]));
+    .onBegin(() => {
+      hasSlid.current = false;
+    })
+    .onUpdate(({ x }) => {
+      hasSlid.current = true;
+      selectColumn(columns[Math.floor((x / width) * columns.length)]);
+    });
 
   return (
     <GestureDetector gesture={slide} touchAction="pan-y">
@@ -79,7 +92,7 @@ export function UsageCharts(props: Props): ReactElement {
               aria-label={`${column.title}: ${props.describeColumn(column)}`}
               aria-checked={column.key === selectedKey}
               disabled={column.state === "outside"}
-              onPress={() => selectColumn(column)}
+              onPress={() => pressColumn(column)}
               style={styles.target}
             />
           ))}
