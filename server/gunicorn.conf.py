@@ -33,3 +33,11 @@ def post_worker_init(worker: Any) -> None:
     from hotwell.wsgi import app, scheduler
 
     prepare_graceful_shutdown(app, scheduler, is_running=lambda: worker.alive)
+
+
+def worker_exit(_arbiter: Any, worker: Any) -> None:
+    """Wait for running jobs. The master calls this too, with a worker that has not booted."""
+    if worker.booted:
+        from hotwell.wsgi import scheduler
+
+        scheduler.shutdown()

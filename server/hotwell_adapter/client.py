@@ -16,6 +16,8 @@ from hotwell_adapter.store import AdapterStore
 # The server marks a heater offline after 150 s, which allows one lost report.
 STATUS_INTERVAL_SECONDS = 60
 PAIRING_WINDOW_SECONDS = 600
+# These change every few seconds while a bath fills.
+_GRADUAL_READINGS = {"tank_remaining_l", "tank_temp_c", "bath_temp_c", "bath_fill_pct"}
 
 logger = logging.getLogger(__name__)
 
@@ -44,6 +46,7 @@ class AdapterClient:
         self._sent_device_info: DeviceInfo | None = None
         self._sent_status: StatusReport | None = None
         self._status_due_at_seconds = 0.0
+        self._is_server_busy = False
 
     def run_until_stopped(self, stop_event: threading.Event, poll_seconds: float = 1) -> None:
         while not stop_event.is_set():
@@ -111,7 +114,7 @@ class AdapterClient:
 
     def _send_status(self, status: StatusReport) -> None:
         now_seconds = self._get_monotonic_seconds()
-        if status == self._sent_status and now_seconds < self._status_due_at_seconds:
+        if now_seconds < self._status_due_at_seconds and not self._has_change_to_send(status):
             return
         reply = self._connection.send_message("status", status.model_dump(mode="json"))
         acknowledgement = StatusAcknowledgement.model_validate(reply)
@@ -120,6 +123,13 @@ class AdapterClient:
             self._driver.set_timezone(ZoneInfo(acknowledgement.timezone))
         self._sent_status = status
         self._status_due_at_seconds = now_seconds + STATUS_INTERVAL_SECONDS
+        self._is_server_busy = acknowledgement.is_busy
+
+    def _has_change_to_send(self, status: StatusReport) -> bool:
+        if self._sent_status is None or not self._is_server_busy:
+            return status != self._sent_status
+        sent_values = self._sent_status.model_dump(exclude=_GRADUAL_READINGS)
+        return status.model_dump(exclude=_GRADUAL_READINGS) != sent_values
 
     def _send_pairing(self) -> None:
         if self._pairing_pressed_at_seconds is None:

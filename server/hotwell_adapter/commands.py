@@ -94,3 +94,5 @@ class StatusAcknowledgement(CamelModel):
     server_time: AwareDatetime
     timezone: str | None
     """The IANA zone of the linked heater; null while the adapter is unlinked."""
+    is_busy: bool = False
+    """Asks the adapter to keep gradual changes for its next periodic report."""

@@ -9,10 +9,13 @@ import socketio
 
 from hotwell_adapter.reports import NAMESPACE
 
-REPLY_TIMEOUT_SECONDS = 15
+# Marks a handshake as one that may wait: a busy server admits phones first.
+ADAPTER_HEADER = "X-Hotwell-Adapter"
+HANDSHAKE_TIMEOUT_SECONDS = 45
+REPLY_TIMEOUT_SECONDS = 30
 # The random delay spreads a fleet's reconnections after a server restart.
 MIN_RECONNECT_DELAY_SECONDS = 1
-MAX_RECONNECT_DELAY_SECONDS = 20
+MAX_RECONNECT_DELAY_SECONDS = 15
 
 logger = logging.getLogger(__name__)
 
@@ -43,11 +46,14 @@ class ServerConnection:
         if time.monotonic() < self._retry_at_seconds:
             return False
         self.close()
-        socket = socketio.Client(reconnection=False, handle_sigint=False)
+        socket = socketio.Client(
+            reconnection=False, handle_sigint=False, request_timeout=HANDSHAKE_TIMEOUT_SECONDS
+        )
         socket.on("command", self._on_command, namespace=NAMESPACE)
         try:
             socket.connect(
                 self._server_url,
+                headers={ADAPTER_HEADER: "1"},
                 auth=self._credentials,
                 transports=["websocket"],
                 namespaces=[NAMESPACE],

@@ -11,6 +11,7 @@ from flask_socketio import ConnectionRefusedError, join_room
 from pydantic import BaseModel, ValidationError
 
 from hotwell.adapters import service
+from hotwell.adapters.admission import message_queue
 from hotwell.adapters.models import Adapter, HeaterStatus
 from hotwell.adapters.redelivery import resend_unanswered_commands
 from hotwell.adapters.schemas import AdapterCredentials
@@ -58,11 +59,22 @@ def _handle_message(
     """Acknowledge only after commit, because the adapter then forgets the message."""
     try:
         message = schema.model_validate(arguments[0] if arguments else None)
-        reply = store(_lock_source(), message)
-        db.session.commit()
+    except ValidationError as error:
+        return _describe_refusal(error)
+    try:
+        with message_queue.acquire_slot():
+            reply = store(_lock_source(), message)
+            db.session.commit()
+    except ValidationError:
+        # The server's own failure, such as a lazy load during an outage: the adapter must retry.
+        raise
     except ValueError as error:
-        return {"error": "invalid", "message": str(error)}
+        return _describe_refusal(error)
     return reply.model_dump(mode="json") if reply else {}
+
+
+def _describe_refusal(error: ValueError) -> dict[str, str]:
+    return {"error": "invalid", "message": str(error)}
 
 
 def _lock_source() -> _Source:
@@ -75,22 +87,23 @@ def _accept_connection(auth: object = None) -> None:
         credentials = AdapterCredentials.model_validate(auth)
     except ValidationError:
         raise ConnectionRefusedError("unauthorized") from None
-    if not service.verify_credentials(credentials):
-        raise ConnectionRefusedError("unauthorized")
+    with message_queue.acquire_slot():
+        if not service.assign_socket(credentials, get_socket_id()):
+            raise ConnectionRefusedError("unauthorized")
+        db.session.commit()
     session.update(adapter_id=credentials.adapter_id, is_first_status=True)
-    service.lock_status(credentials.adapter_id).socket_id = get_socket_id()
     join_room(service.get_adapter_room(credentials.adapter_id))
-    db.session.commit()
 
 
 def _handle_disconnection(reason: str) -> None:
     # The server is restarting. An adapter that does not return goes offline by its silence.
     if reason == socketio.reason.SERVER_DISCONNECT:
         return
-    source = _lock_source()
-    # A replaced socket can close after its successor has connected.
-    if source.status.socket_id == get_socket_id():
-        mark_offline(source.status, source.heater, get_now())
+    with message_queue.acquire_slot():
+        source = _lock_source()
+        # A replaced socket can close after its successor has connected.
+        if source.status.socket_id == get_socket_id():
+            mark_offline(source.status, source.heater, get_now())
         db.session.commit()
 
 
@@ -114,7 +127,7 @@ def _store_status(source: _Source, report: reports.StatusReport) -> StatusAcknow
         resend_unanswered_commands(source.heater)
     apply_status_report(source.status, source.heater, report, now)
     timezone = source.heater.timezone if source.heater else None
-    return StatusAcknowledgement(server_time=now, timezone=timezone)
+    return StatusAcknowledgement(server_time=now, timezone=timezone, is_busy=message_queue.is_busy)
 
 
 def _store_command_result(source: _Source, result: reports.CommandResult) -> None:

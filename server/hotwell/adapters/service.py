@@ -1,9 +1,8 @@
 import hashlib
 import secrets
 from datetime import timedelta
-from hmac import compare_digest
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select, update
 
 from hotwell.adapters.models import Adapter, HeaterStatus
 from hotwell.adapters.schemas import AdapterCredentials, PairingState
@@ -11,6 +10,24 @@ from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.services import get_now
 from hotwell_adapter.client import PAIRING_WINDOW_SECONDS
+
+# Built once: these run for every report or connection, and building one costs as much as its run.
+_LOCK_STATUS = (
+    select(HeaterStatus)
+    .filter_by(adapter_id=bindparam("adapter_id"))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+_SELECT_HEATER = select(Heater).filter_by(adapter_id=bindparam("adapter_id"))
+_ASSIGN_SOCKET = (
+    update(HeaterStatus)
+    .where(
+        HeaterStatus.adapter_id == Adapter.id,
+        Adapter.id == bindparam("claimed_id"),
+        Adapter.secret_hash == bindparam("claimed_hash"),
+    )
+    .values(socket_id=bindparam("new_socket_id"))
+)
 
 
 def issue_adapter() -> AdapterCredentials:
@@ -23,11 +40,14 @@ def issue_adapter() -> AdapterCredentials:
     return credentials
 
 
-def verify_credentials(credentials: AdapterCredentials) -> bool:
-    adapter = db.session.get(Adapter, credentials.adapter_id)
-    return adapter is not None and compare_digest(
-        adapter.secret_hash, _hash_secret(credentials.secret)
-    )
+def assign_socket(credentials: AdapterCredentials, socket_id: str) -> bool:
+    """Record `socket_id` as the adapter's socket, or return False for incorrect `credentials`."""
+    parameters = {
+        "claimed_id": credentials.adapter_id,
+        "claimed_hash": _hash_secret(credentials.secret),
+        "new_socket_id": socket_id,
+    }
+    return db.session.connection().execute(_ASSIGN_SOCKET, parameters).rowcount == 1
 
 
 def _hash_secret(secret: str) -> str:
@@ -41,13 +61,11 @@ def get_adapter_room(adapter_id: str) -> str:
 
 def lock_status(adapter_id: str) -> HeaterStatus:
     """Take the heater's lock until the transaction ends, and return its current status."""
-    return db.session.get_one(
-        HeaterStatus, adapter_id, with_for_update=True, populate_existing=True
-    )
+    return db.session.scalars(_LOCK_STATUS, {"adapter_id": adapter_id}).one()
 
 
 def find_linked_heater(adapter_id: str) -> Heater | None:
-    return db.session.scalar(select(Heater).filter_by(adapter_id=adapter_id))
+    return db.session.scalar(_SELECT_HEATER, {"adapter_id": adapter_id})
 
 
 def get_pairing_state(adapter_id: str) -> PairingState:

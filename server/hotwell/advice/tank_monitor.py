@@ -8,7 +8,7 @@ from sqlalchemy import select
 from hotwell.adapters.models import HeaterStatus
 from hotwell.adapters.service import lock_status
 from hotwell.advice import top_up
-from hotwell.advice.history import list_daily_bath_l, list_history_days
+from hotwell.advice.history import list_history_days, query_daily_bath_l
 from hotwell.advice.models import TankMonitor
 from hotwell.advice.tank_low import notify_tank_low
 from hotwell.advice.usual_bath import calculate_usual_bath_l
@@ -30,7 +30,9 @@ RECOVERY_MARGIN_L = 25
 def check_reported_tank(heater: Heater, change: StatusChange) -> None:
     status = change.status
     previous = top_up.TankReading(change.previous.tank_remaining_l, change.previous.heating_state)
-    if change.was_online and not top_up.is_check_due(previous, _get_reading(status)):
+    # No top-up could be sent while the heater was offline.
+    is_top_up_possible_again = heater.is_auto_extra_heat_enabled and not change.was_online
+    if not is_top_up_possible_again and not top_up.is_check_due(previous, _get_reading(status)):
         return
     now = get_now().astimezone(heater.zone)
     monitor = _load_monitor(heater, status, now.date())
@@ -47,22 +49,26 @@ def check_tank_on_enabling(heater: Heater, changed_names: set[str]) -> None:
     if "is_auto_extra_heat_enabled" in changed_names and heater.is_auto_extra_heat_enabled:
         status = lock_status(heater.adapter_id)
         now = get_now().astimezone(heater.zone)
-        _top_up_if_needed(heater, status, _load_monitor(heater, status, now.date()), now)
+        monitor = _load_monitor(heater, status, now.date(), should_recalculate=True)
+        _top_up_if_needed(heater, status, monitor, now)
 
 
 def _get_reading(status: HeaterStatus) -> top_up.TankReading:
     return top_up.TankReading(status.tank_remaining_l, status.heating_state)
 
 
-def _load_monitor(heater: Heater, status: HeaterStatus, today: date) -> TankMonitor:
-    """Usage history is read once per local day."""
+def _load_monitor(
+    heater: Heater, status: HeaterStatus, today: date, *, should_recalculate: bool = False
+) -> TankMonitor:
+    """Usage history is read once per local day, and its costly hours only for top-ups."""
     monitor = db.session.get(TankMonitor, heater.id)
-    if monitor is not None and monitor.calculated_on == today:
+    if monitor is not None and monitor.calculated_on == today and not should_recalculate:
         return monitor
-    days = list_history_days(heater, today)
+    daily_bath_l = query_daily_bath_l(heater, today)
+    days = list_history_days(heater, today) if heater.is_auto_extra_heat_enabled else []
     monitor = monitor or TankMonitor(heater_id=heater.id, is_low=False)
     monitor.calculated_on = today
-    monitor.usual_bath_l = calculate_usual_bath_l(list_daily_bath_l(days), status.bath_level)
+    monitor.usual_bath_l = calculate_usual_bath_l(daily_bath_l, status.bath_level)
     monitor.hourly_demand_l = top_up.calculate_hourly_demand_l([day.hourly_litres for day in days])
     db.session.add(monitor)
     return monitor

@@ -28,8 +28,7 @@ def _shut_down_when_stopped(
     while is_running():
         gevent.sleep(POLL_INTERVAL_SECONDS)
     logger.info("Shutting down")
-    # The interpreter waits for running jobs when it exits.
-    scheduler.shutdown(wait=False)
+    scheduler.pause()
     try:
         with app.app_context():
             delete_local_connection_rows()
