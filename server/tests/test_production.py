@@ -4,6 +4,7 @@ import sys
 
 import pytest
 
+from hotwell.settings import EnvironmentSettings
 from tests.support.live_server import SERVER_DIRECTORY
 
 SETTINGS = {"SECRET_KEY": "k" * 32, "DATABASE_URL": "postgresql:///unused"}
@@ -45,3 +46,13 @@ def test_invalid_setting_is_named_without_its_value(name, value):
     result = list_production_routes(**{name: value})
     assert f"Invalid settings. {name}:" in result.stderr
     assert value not in result.stderr
+
+
+def test_example_file_lists_every_setting():
+    lines = (SERVER_DIRECTORY / ".env.example").read_text().splitlines()
+    listed_names = {line.partition("=")[0] for line in lines if line and not line.startswith("#")}
+    assert listed_names == {
+        name.upper()
+        for settings_class in EnvironmentSettings.__subclasses__()
+        for name in settings_class.model_fields
+    }

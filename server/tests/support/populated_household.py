@@ -1,6 +1,9 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from dev.simulator.profiles import REFERENCE_DEVICE
+from hotwell.database import db
+from hotwell.support.manuals import store_manual
 from hotwell.support.settings import SupportSettings, set_support_settings
 
 RESERVATION = {"readyAt": "21:00", "repeatDaily": True, "tempC": 41, "level": 6}
@@ -17,6 +20,9 @@ def populate_household(household, now):
         return response.get_json(silent=True)
 
     set_support_settings(owner.app, SupportSettings(support_email="support@example.com"))
+    with owner.app.app_context():
+        store_manual(REFERENCE_DEVICE.model, b"%PDF-1.7")
+        db.session.commit()
     start, end = (str(now.date() + timedelta(days=days)) for days in (5, 7))
     draw = {"id": str(uuid4()), "startedAt": now.isoformat(), "volumeL": 12, "kind": "tap"}
     watch_setting = {"enabled": True, "time": "20:00", "recipients": [owner.id]}
