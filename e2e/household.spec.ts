@@ -1,5 +1,7 @@
+import { PASSWORD } from "./support/dev-server";
 import { expect, test } from "./support/fixtures";
 import { joinHousehold, readInvitationCode } from "./support/invitations";
+import { openLink } from "./support/notifications";
 
 const ACTION_NAME = /^(Fill bath|Reserve|Extra heat|Away)/i;
 const OPERATING_WATCHER = { role: "watcher", isOperationGranted: true };
@@ -56,6 +58,25 @@ test("someone without a heater joins with the mailed code", async ({
   await phone.openSignedIn(await server.signUp("Ken"));
   await phone.tap("I have an invitation");
   await phone.getField("Invitation code").fill(code.toLowerCase());
+  await phone.tap("Join");
+  await expect(phone.getText("200 of 460 L")).toBeVisible();
+});
+
+test("someone without an account joins through the mailed link", async ({
+  phone,
+  server,
+  household,
+}) => {
+  const email = "no.account@example.com";
+  await household.request("POST", "invitations", { email, role: "member" });
+  await phone.open();
+  await phone.getButton("Sign in").waitFor();
+  await openLink(phone, `hotwell://invitation?code=${await readInvitationCode(server, email)}`);
+  await phone.tap("Create an account");
+  await phone.getField("Your name").fill("Yui");
+  await phone.getField("E-mail").fill(email);
+  await phone.getField("Password").fill(PASSWORD);
+  await phone.tap("Create account");
   await phone.tap("Join");
   await expect(phone.getText("200 of 460 L")).toBeVisible();
 });

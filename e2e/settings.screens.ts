@@ -40,6 +40,7 @@ test("heater settings", async ({ phone, page, household }) => {
   await phone.tap(/^Home location/);
   await phone.tap("Use my current position");
   await phone.tap("Save");
+  await phone.getText("Saved").waitFor();
   await phone.getText("Saved").waitFor({ state: "hidden" });
   await phone.tap(/^Home location\s*Set/);
   await captureScreen(page, "settings-home-location");

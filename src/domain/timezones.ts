@@ -30,9 +30,13 @@ export function searchTimezones(
   const words = normalizeSearchText(search).split(/[\s/_]+/);
   const matches = timezones
     .filter(({ name }) => words.every((word) => name.toLowerCase().includes(word)))
-    .sort((first, second) => (getCityName(first.name) < getCityName(second.name) ? -1 : 1));
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
   const pinned = pinnedNames.flatMap((name) => matches.filter((zone) => zone.name === name));
   return [...new Set([...pinned, ...matches])];
+}
+
+function getSortKey({ name }: Timezone): string {
+  return getCityName(name).toLowerCase();
 }
 
 /** Zone names have no accents, so "São Paulo" must match "Sao_Paulo". */

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.households import FILL_BATH, create_household, take_events
+from tests.support.push import list_pushes, register_push_token
 
 HOME = {"homeLat": 35.6, "homeLon": 139.7}
 
@@ -89,3 +90,13 @@ def test_new_display_name_reaches_the_household(household):
     socket = household.owner.open_socket()
     household.add_member().patch("/me", {"displayName": "Ken"})
     assert [change["resource"] for change in take_events(socket, "changed")] == ["members"]
+
+
+def test_removed_member_gets_no_notification_that_was_queued(household, fakes, run_jobs):
+    member = household.add_member()
+    for user in (household.owner, member):
+        register_push_token(user)
+    household.adapter.report_status(errorCode="H54")
+    household.owner.delete(f"{household.path}/members/{member.id}")
+    run_jobs()
+    assert [str(push.user_id) for push in list_pushes(fakes)] == [household.owner.id]

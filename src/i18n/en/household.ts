@@ -84,7 +84,7 @@ export const household = {
 export const householdErrors = {
   alreadyMember: "This person is already in your household.",
   alreadyJoined: "You're already in this household.",
-  invitationUnknown: "That code isn't right. Check it against the latest invitation e-mail.",
+  invitationUnknown: "That code isn't right. Check it against the latest invitation.",
   invitationUsed: "That code has already been used. Ask the owner for a new invitation.",
   invitationExpired: "That code has expired. Ask the owner to send a new one.",
   ownerMembershipFixed: "The owner stays in the household until the heater is unlinked.",

@@ -27,6 +27,7 @@ export const settings = {
     removeTitle: "Remove the location?",
     removeMessage:
       "Solar heating, storm reserve and homecoming alerts stop until you set it again.",
+    removeConfirm: "Remove",
     removed: "Home location removed",
   },
   capacity: {
@@ -58,7 +59,7 @@ export const settings = {
     title: "Unlink {{name}}?",
     everyone: "Everyone in the household loses this heater.",
     data: "Its usage history, reservations and settings are deleted for good.",
-    away: "An away stop is cancelled first. The heater keeps working from its wall panel.",
+    away: "It keeps working from its wall panel. If it's online, an away stop is cancelled.",
     offlineTitle: "{{name}} is offline",
     offline:
       "We can't tell it to resume heating. An away stop lasts until its return date, unless you end it on the wall panel.",
@@ -71,7 +72,7 @@ export const settings = {
     subtitle: "This can't be undone.",
     account: "Your account, e-mail address, settings and support messages are deleted.",
     owned:
-      "Everyone loses {{name}}. Its usage history, reservations and settings are deleted, and an away stop is cancelled.",
+      "Everyone loses {{name}}. Its usage history, reservations and settings are deleted. If it's online, an away stop is cancelled.",
     joined: "You leave {{name}}. The rest of its household keeps it.",
     confirm: "Delete for good",
     done: "Your data has been deleted",

@@ -29,6 +29,7 @@ export const settings: Translation<typeof en.settings> = {
     remove: "場所を削除",
     removeTitle: "場所を削除しますか？",
     removeMessage: "再設定するまで、太陽光沸き上げ、荒天への備え、帰宅通知は停止します。",
+    removeConfirm: "削除",
     removed: "自宅の場所を削除しました",
   },
   capacity: {
@@ -60,7 +61,7 @@ export const settings: Translation<typeof en.settings> = {
     title: "{{name}} の登録を解除しますか？",
     everyone: "家族全員がこの給湯機を利用できなくなります。",
     data: "使用履歴、予約、設定は完全に削除されます。",
-    away: "沸き上げ休止は先に解除されます。給湯機は引き続きリモコンで使えます。",
+    away: "給湯機は引き続きリモコンで使えます。オンラインの場合、沸き上げ休止は解除されます。",
     offlineTitle: "{{name}} はオフラインです",
     offline:
       "沸き上げの再開を指示できません。休止中の場合、リモコンで解除しない限り帰宅日まで続きます。",
@@ -73,7 +74,7 @@ export const settings: Translation<typeof en.settings> = {
     subtitle: "この操作は取り消せません。",
     account: "アカウント、メールアドレス、設定、お問い合わせ履歴が削除されます。",
     owned:
-      "家族全員が {{name}} を利用できなくなります。使用履歴、予約、設定は削除され、沸き上げ休止は解除されます。",
+      "家族全員が {{name}} を利用できなくなります。使用履歴、予約、設定は削除されます。オンラインの場合、沸き上げ休止は解除されます。",
     joined: "{{name}} から抜けます。ほかの家族は引き続き利用できます。",
     confirm: "完全に削除",
     done: "データを削除しました",

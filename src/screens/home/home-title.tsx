@@ -12,6 +12,7 @@ import { Text } from "@/design-system/atoms/text";
 import { Touchable } from "@/design-system/atoms/touchable";
 import { usePalette } from "@/design-system/theme";
 import { MIN_TOUCH_SIZE } from "@/design-system/tokens";
+import { useIsNarrow } from "@/design-system/use-compact-layout";
 import { hasPermission } from "@/domain/heater";
 
 // A healthy adapter reports every 60 s.
@@ -21,6 +22,7 @@ export function HomeTitle(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const heater = useHeater();
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Touchable
@@ -29,7 +31,7 @@ export function HomeTitle(): ReactElement {
         onPress={() => navigation.navigate("HeaterSwitcher")}
       >
         <Row gap={2}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant={isNarrow ? "heading" : "title"} numberOfLines={2}>
             {heater.name}
           </Text>
           <Icon name="expand-more" size={26} />

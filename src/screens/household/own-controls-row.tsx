@@ -5,6 +5,7 @@ import { describeError } from "@/components/common/error-message";
 import { HEATER_LIST_KEY } from "@/composition/query-client";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
+import { useLiveState } from "@/composition/use-stores";
 import { Toggle } from "@/design-system/atoms/toggle";
 import { ListRow } from "@/design-system/molecules/list";
 import { useToast } from "@/design-system/molecules/toast";
@@ -16,6 +17,7 @@ export function OwnControlsRow({ isGranted }: { isGranted: boolean }): ReactElem
   const { api, queryClient } = useContainer();
   const heater = useHeater();
   const refreshHousehold = useRefreshHousehold();
+  const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
   const showToast = useToast();
   const setControls = useMutation({
     mutationFn: (areControlsEnabled: boolean) =>
@@ -43,7 +45,7 @@ export function OwnControlsRow({ isGranted }: { isGranted: boolean }): ReactElem
         <Toggle
           label={title}
           isOn={heater.canOperate}
-          isDisabled={setControls.isPending}
+          isDisabled={setControls.isPending || !isPhoneOnline}
           onChange={setControls.mutate}
         />
       }

@@ -18,7 +18,7 @@ export function RemoveHomeLocationSheet(): ReactElement {
   return (
     <ConfirmationSheet
       title={t("settings.location.removeTitle")}
-      confirmLabel={t("settings.location.remove")}
+      confirmLabel={t("settings.location.removeConfirm")}
       onConfirm={removeLocation}
     >
       <Consequence icon="location-off" text={t("settings.location.removeMessage")} />

@@ -21,14 +21,13 @@ export function useIsMissingFromRoot(name: RootRouteName): boolean {
 export function useMainRouteAtRoot(): void {
   const navigation = useNavigation();
   const isMainMissing = useIsMissingFromRoot("Main");
+  const routes = useNavigationState((state) => state.routes);
 
   useEffect(() => {
-    const routes = navigation.getState()?.routes ?? [];
-    // The state above is from the last render, and a screen can have reset the stack since.
-    if (!isMainMissing || routes[0]?.name === "Main") return;
+    if (!isMainMissing) return;
     const openRoutes = routes.map(({ key, name, params }) => ({ key, name, params }));
     navigation.dispatch(
       CommonActions.reset({ index: routes.length, routes: [{ name: "Main" }, ...openRoutes] }),
     );
-  }, [navigation, isMainMissing]);
+  }, [navigation, isMainMissing, routes]);
 }
