@@ -17,7 +17,7 @@
         <p style="margin:0 0 16px">{{ paragraph }}</p>
         {% endfor %}
         {% if content.code %}
-        <p style="margin:0 0 16px;padding:16px;background:#E9E6DF;border-radius:15px;text-align:center;font:26px Menlo,Consolas,monospace;letter-spacing:3px">{{ content.code }}</p>
+        <p style="margin:0 0 16px;padding:16px;background:#E9E6DF;border-radius:15px;text-align:center;font:22px Menlo,Consolas,monospace;letter-spacing:1px">{{ content.code }}</p>
         {% endif %}
         {% if content.link %}
         <a href="{{ content.link.url }}" style="display:block;margin:0 0 16px;padding:16px;background:#14181C;border-radius:20px;color:#FFFFFF;font-weight:700;text-align:center;text-decoration:none">{{ content.link.label }}</a>

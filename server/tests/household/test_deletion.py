@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import inspect, text
 
 from hotwell.database import db
-from tests.support.households import FILL_BATH, create_household
+from hotwell.support.settings import SupportSettings, set_support_settings
+from tests.support.households import FILL_BATH, create_household, run_concurrently
 from tests.support.push import mute_notifications, register_push_token
 
 AWAY_PERIOD = {"start": "2027-01-11", "end": "2027-01-15"}
@@ -44,6 +45,11 @@ def create_user_data(user, household, client):
 def report_draw(household, started_at):
     draw = {"id": str(uuid4()), "startedAt": started_at.isoformat(), "volumeL": 30, "kind": "tap"}
     household.adapter.send("draw", draw)
+
+
+@pytest.fixture(autouse=True)
+def support_mailbox(app):
+    set_support_settings(app, SupportSettings(support_email="support@example.com"))
 
 
 @pytest.fixture(params=["owner", "member"])
@@ -108,6 +114,14 @@ def test_unlinking_first_cancels_an_away_stop(household, deleted_resource):
     household.adapter.report_status(heatingState="stoppedAway")
     household.owner.delete(household.path if deleted_resource == "heater" else "/me")
     assert [command["type"] for command in household.adapter.take_commands()] == ["cancelAway"]
+
+
+@pytest.mark.parametrize("deleted_resource", ["heater", "account"])
+def test_concurrent_deletions_cause_no_server_error(household, deleted_resource):
+    household.add_member()
+    path = household.path if deleted_resource == "heater" else "/me"
+    statuses = run_concurrently(lambda _: household.owner.delete(path).status_code, 4)
+    assert {204} <= set(statuses) <= {204, 401, 404}
 
 
 def test_offline_heater_can_be_unlinked(household):
