@@ -1,6 +1,7 @@
 """Real server processes, sockets and simulated heaters."""
 
-import os
+import socket
+import subprocess
 from contextlib import ExitStack
 from dataclasses import replace
 
@@ -22,11 +23,21 @@ def database_url():
 
 
 @pytest.fixture
-def servers(database_url):
-    environment = {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": os.environ.get("REDIS_URL", "redis://127.0.0.1:6379"),
-    }
+def redis_url():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        port = listener.getsockname()[1]
+    arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
+    with subprocess.Popen(arguments, stdout=subprocess.PIPE, text=True) as process:
+        try:
+            assert any("Ready to accept connections" in line for line in process.stdout)
+            yield f"redis://127.0.0.1:{port}"
+        finally:
+            process.terminate()
+
+
+@pytest.fixture
+def servers(database_url, redis_url):
+    environment = {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
     with ExitStack() as stack:
         started = [stack.enter_context(start_dev_server(**environment)) for _ in range(2)]
         for server in started:
