@@ -2,9 +2,10 @@ import datetime as dt
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, PlainSerializer
+from pydantic import AfterValidator, Field, PlainSerializer, TypeAdapter, WithJsonSchema
 
 from hotwell_adapter.camel_model import CamelModel
+from hotwell_adapter.commands import TimeOfDay
 from hotwell_adapter.reports import HeatingRunKind
 
 MIN_YEAR = 2000
@@ -18,7 +19,11 @@ def _check_year(value: dt.date) -> dt.date:
 
 
 QueryDate = Annotated[dt.date, AfterValidator(_check_year)]
-ClockTime = Annotated[dt.time, PlainSerializer(lambda value: f"{value:%H:%M}", return_type=str)]
+ClockTime = Annotated[
+    dt.time,
+    PlainSerializer(lambda value: f"{value:%H:%M}"),
+    WithJsonSchema(TypeAdapter(TimeOfDay).json_schema()),
+]
 
 
 class UsageQuery(CamelModel):
