@@ -3,11 +3,14 @@
 from contextlib import suppress
 from datetime import datetime
 
+from sqlalchemy import select
+
 from hotwell.adapters.models import HeaterStatus
-from hotwell.commands.due_work import process_due_heaters
+from hotwell.commands.batch import CommandBatch
+from hotwell.commands.due_work import LockedHeaters, process_due_batches
 from hotwell.commands.lifecycle import list_open_commands
 from hotwell.commands.models import Command, CommandOrigin, CommandState
-from hotwell.commands.service import send_command
+from hotwell.database import db
 from hotwell.errors import ConflictError
 from hotwell.heaters.models import Heater
 from hotwell.sockets import publish_resource_change
@@ -23,13 +26,26 @@ MAX_DELIVERY_ATTEMPTS = 4
 
 def deliver_solar_plans(now: datetime) -> None:
     due_ids = SolarPlan.select_online_heater_ids().where(SolarPlan.next_delivery_at <= now)
-    process_due_heaters(due_ids, _deliver_plan)
+    process_due_batches(due_ids, _deliver_batch)
 
 
-def _deliver_plan(heater: Heater, status: HeaterStatus, now: datetime) -> None:
-    plan = find_plan(heater)
-    if plan is None or plan.next_delivery_at is None or plan.next_delivery_at > now:
-        return
+def _deliver_batch(heaters: LockedHeaters, now: datetime) -> None:
+    heaters_by_id = {heater.id: heater for heater in heaters}
+    due_plans = db.session.scalars(
+        select(SolarPlan)
+        .where(SolarPlan.heater_id.in_(heaters_by_id), SolarPlan.next_delivery_at <= now)
+        .execution_options(populate_existing=True)
+    ).all()
+    batch = CommandBatch(heaters, CommandOrigin.SOLAR)
+    for plan in due_plans:
+        heater = heaters_by_id[plan.heater_id]
+        _add_delivery(batch, heater, heaters[heater], plan, now)
+    batch.send_commands()
+
+
+def _add_delivery(
+    batch: CommandBatch, heater: Heater, status: HeaterStatus, plan: SolarPlan, now: datetime
+) -> None:
     is_exhausted = plan.delivery_attempt_count >= MAX_DELIVERY_ATTEMPTS
     if is_exhausted or not _is_delivery_useful(heater, status, plan, now):
         plan.next_delivery_at = None
@@ -37,7 +53,7 @@ def _deliver_plan(heater: Heater, status: HeaterStatus, now: datetime) -> None:
         return
     params = SetScheduleParams(solar_shift=plan.shift)
     with suppress(ConflictError):
-        send_command(heater, CommandType.SET_SCHEDULE, params, origin=CommandOrigin.SOLAR)
+        batch.add_command(heater, CommandType.SET_SCHEDULE, params)
     plan.delivery_attempt_count += 1
     plan.next_delivery_at = now + RETRY_INTERVAL
 
