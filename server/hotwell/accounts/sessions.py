@@ -54,12 +54,12 @@ def revoke_sessions(condition: ColumnElement[bool]) -> None:
     db.session.execute(delete(UserSession).where(condition))
 
 
-def reconnect_phones(user_id: UUID) -> None:
-    """Close the user's sockets after commit. Each app reconnects, into its current rooms.
+def reconnect_phones(*user_ids: UUID) -> None:
+    """Close the users' sockets after commit. Each app reconnects, into its current rooms.
 
-    Call this after flushing or locking any membership of the user that changes.
+    Call this after flushing or locking any membership of theirs that changes.
     """
-    _close_sockets(UserSession.user_id == user_id)
+    _close_sockets(UserSession.user_id.in_(user_ids))
 
 
 def _close_sockets(condition: ColumnElement[bool]) -> None:

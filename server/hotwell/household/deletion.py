@@ -21,8 +21,7 @@ def unlink_heater(heater: Heater) -> None:
     user_ids = db.session.scalars(
         delete(Membership).filter_by(heater_id=heater.id).returning(Membership.user_id)
     ).all()
-    for user_id in user_ids:
-        reconnect_phones(user_id)
+    reconnect_phones(*user_ids)
     # A press from before the unlinking must not let someone else link the adapter.
     heater.adapter.pairing_pressed_at = None
     db.session.execute(delete(Heater).filter_by(id=heater.id))

@@ -20,6 +20,7 @@ import { addHeater } from "@/screens/household/heater-list";
 import { AdapterIdStep } from "@/screens/link/adapter-id-step";
 import { AdapterSearchStep } from "@/screens/link/adapter-search-step";
 import { HomeLocationPicker } from "@/screens/link/home-location-picker";
+import { linkHeater } from "@/screens/link/link-heater";
 import { type LinkStep, LinkStepPage } from "@/screens/link/link-step-page";
 import { useIsRouteAvailable } from "@/screens/settings/use-root-route";
 
@@ -36,7 +37,6 @@ export function LinkHeaterScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const container = useContainer();
-  const { api, services } = container;
   const showToast = useToast();
   const [step, setStep] = useState<LinkStep>("button");
   const [home, setHome] = useState<Coordinates | null>(null);
@@ -54,14 +54,12 @@ export function LinkHeaterScreen(): ReactElement {
 
   const link = useMutation({
     mutationFn: () =>
-      api.post("/heaters", {
-        body: {
-          adapterId,
-          name: nameForm.values.name,
-          timezone: services.device.getTimezone(),
-          homeLat: home?.latitude,
-          homeLon: home?.longitude,
-        },
+      linkHeater(container, {
+        adapterId,
+        name: nameForm.values.name,
+        timezone: container.services.device.getTimezone(),
+        homeLat: home?.latitude,
+        homeLon: home?.longitude,
       }),
     onSuccess(heater) {
       addHeater(container, heater);

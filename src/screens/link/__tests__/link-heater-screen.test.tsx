@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { createHeater } from "@/__tests__/support/fixtures";
 import { pressButton, renderApp, typeText } from "@/__tests__/support/render-app";
+import { ApiError } from "@/domain/api-error";
 
 const PAIRING_ROUTE = "GET /adapters/A4C138F02B7E/pairing";
 
@@ -60,4 +61,19 @@ test("linking asks for the tank size that the heater does not report", async () 
   await pressButton("Continue");
   await pressButton("Skip and finish");
   expect(await screen.findByText(/doesn't report its tank size/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["finishes when the adapter is already the user's", [createHeater()], "200 of 460 L"],
+  ["says why when it is not", [], /isn't in pairing mode/],
+])("a refused link %s", async (_name, items, expected) => {
+  const refusal = new ApiError("adapterNotPairing", "adapterId is not online in pairing mode");
+  const replies = { [PAIRING_ROUTE]: { state: "ready" }, "POST /heaters": refusal };
+  const { server } = await openIdStep({ replies });
+  await submitId();
+  await typeText("Heater name", "Maple Street");
+  await pressButton("Continue");
+  server.replies["GET /heaters"] = { items };
+  await pressButton("Skip and finish");
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
