@@ -3,6 +3,7 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from hotwell.away.models import AwayPeriod
 from hotwell.database import db
@@ -11,7 +12,9 @@ from hotwell.heaters.models import Heater
 
 def find_active_period(heater: Heater) -> AwayPeriod | None:
     query = select(AwayPeriod).where(AwayPeriod.heater_id == heater.id, AwayPeriod.active)
-    return db.session.scalar(query.execution_options(populate_existing=True))
+    return db.session.scalar(
+        query.options(joinedload(AwayPeriod.command)).execution_options(populate_existing=True)
+    )
 
 
 def group_away_dates(heaters: Iterable[Heater], first: date, last: date) -> dict[UUID, set[date]]:

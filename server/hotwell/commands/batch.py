@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import and_, or_, select
 
+from hotwell.accounts.models import User
 from hotwell.commands import lifecycle
 from hotwell.commands.due_work import LockedHeaters
 from hotwell.commands.errors import CommandErrorCode
@@ -43,7 +44,7 @@ class CommandBatch:
     ) -> None:
         self.heaters = heaters
         self._origin = origin
-        self._user_id = user_id
+        self._user = db.session.get(User, user_id) if user_id else None
         self._new_commands: list[Command] = []
         is_in_flight = and_(Command.heater_id.in_([heater.id for heater in heaters]), IS_OPEN)
         query = select(Command).where(or_(is_in_flight, Command.id.in_(list(command_ids))))
@@ -77,7 +78,7 @@ class CommandBatch:
             id=command_id,
             heater=heater,
             heater_id=heater.id,
-            user_id=self._user_id,
+            user=self._user,
             origin=self._origin,
             type=command_type,
             params=params.model_dump(mode="json"),

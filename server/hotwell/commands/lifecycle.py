@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from blinker import Signal
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from hotwell.adapters.service import get_adapter_room
 from hotwell.commands.confirmation import is_confirmed_by
@@ -23,10 +23,17 @@ CONFIRMATION_TIMEOUT = timedelta(seconds=60)
 
 command_finished = Signal("Sent with the Command when it reaches a terminal state.")
 
+# Built once, because it runs on every status report.
+_OPEN_COMMANDS = (
+    select(Command)
+    .where(Command.heater_id.in_(bindparam("heater_ids", expanding=True)), IS_OPEN)
+    .execution_options(populate_existing=True)
+)
+
 
 def list_open_commands(*heaters: Heater) -> list[Command]:
-    query = select(Command).where(Command.heater_id.in_([heater.id for heater in heaters]), IS_OPEN)
-    return list(db.session.scalars(query.execution_options(populate_existing=True)))
+    heater_ids = [heater.id for heater in heaters]
+    return list(db.session.scalars(_OPEN_COMMANDS, {"heater_ids": heater_ids}))
 
 
 def publish_command(command: Command) -> None:

@@ -79,7 +79,8 @@ class Command(Model):
     """When the current state times out: first for acceptance, then for confirmation."""
 
     heater: Mapped[Heater] = relationship()
-    user: Mapped[User | None] = relationship()
+    # A lazy load would run inside Pydantic, which reports a database error as invalid data.
+    user: Mapped[User | None] = relationship(lazy="selectin")
 
     @property
     def user_display_name(self) -> str | None:

@@ -1,12 +1,11 @@
 """Real server processes, sockets and simulated heaters."""
 
-import socket
-import subprocess
 from contextlib import ExitStack
 from dataclasses import replace
 
 import pytest
 
+from benchmarks.harness.data_stores import RedisProcess
 from dev.databases import create_temporary_database
 from tests.support.control import RESERVATION
 from tests.support.households import run_concurrently
@@ -23,16 +22,11 @@ def database_url():
 
 
 @pytest.fixture
-def redis_url():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    arguments = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    with subprocess.Popen(arguments, stdout=subprocess.PIPE, text=True) as process:
-        try:
-            assert any("Ready to accept connections" in line for line in process.stdout)
-            yield f"redis://127.0.0.1:{port}"
-        finally:
-            process.terminate()
+def redis_url(tmp_path):
+    redis = RedisProcess(tmp_path)
+    redis.start()
+    yield redis.url
+    redis.stop()
 
 
 @pytest.fixture

@@ -21,7 +21,7 @@ export function listExtraHeatOptions(
       value,
       name: t(`heating.extra.amount.${value}`),
       amount: `+${t("common.litres", { value: volumeL })}`,
-      caption: t("common.duration.minutes", { minutes }),
+      caption: t("heating.extra.duration", { minutes }),
       share: volumeL / largestL,
     };
   });

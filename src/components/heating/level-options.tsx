@@ -55,7 +55,7 @@ export function LevelOptions<Value extends string>(props: Props<Value>): ReactEl
           <Level
             accent="tank"
             ratio={LOWEST_RATIO + share * (HIGHEST_RATIO - LOWEST_RATIO)}
-            style={[styles.level, isDense && styles.denseLevel]}
+            style={[styles.level, isNarrow && styles.narrowLevel, isDense && styles.denseLevel]}
           >
             <Text variant={isDense ? "captionStrong" : "label"}>{name}</Text>
             <Column gap={2} style={isDense && styles.denseText}>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   option: { flex: 1, minHeight: 188 },
   tallOption: { minHeight: 236 },
   level: { flex: 1, paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADII.card },
+  narrowLevel: { paddingHorizontal: 9 },
   denseLevel: { paddingHorizontal: 2, alignItems: "center" },
   denseText: { alignItems: "center" },
   outline: {

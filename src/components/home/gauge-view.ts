@@ -84,8 +84,8 @@ export function describeHeating(t: TFunction, status: HeaterStatus): string {
   return t(`home.heating.modeAndState.${state}`, { mode });
 }
 
-function calculateLevelRatio({ rules }: Heater, level: number | null): number {
-  const share = level === null ? 0.5 : (level - 1) / (rules.bathVolumesL.length - 1);
+function calculateLevelRatio({ rules }: Heater, level: number): number {
+  const share = (level - 1) / (rules.bathVolumesL.length - 1);
   return LOWEST_LEVEL_RATIO + share * (HIGHEST_LEVEL_RATIO - LOWEST_LEVEL_RATIO);
 }
 
@@ -93,7 +93,8 @@ function calculateBathRatio(heater: Heater, status: HeaterStatus): number | null
   if (status.bathState === "off") return 0;
   const fillPct = isBathFull(status) ? 100 : status.bathFillPct;
   if (!isBathActive(status) || fillPct === null) return null;
-  return (calculateLevelRatio(heater, status.bathLevel) * fillPct) / 100;
+  const fullRatio = status.bathLevel === null ? 1 : calculateLevelRatio(heater, status.bathLevel);
+  return (fullRatio * fillPct) / 100;
 }
 
 function describeBathOutlook(
@@ -111,5 +112,7 @@ function describeBathOutlook(
   const settings = resolveBathSettings(heater, status, usualBath);
   const count = countAvailableBaths(heater.rules, status, settings);
   if (count === null) return undefined;
-  return count === 0 ? t("home.bath.unavailable") : t("home.bath.available", { count });
+  if (count === 0) return t("home.bath.unavailable");
+  const isEstimate = settings.level === null || status.tankTempC === null;
+  return t(isEstimate ? "home.bath.estimated" : "home.bath.available", { count });
 }

@@ -5,6 +5,7 @@ export const heating = {
     amountLabel: "Amount",
     amount: { small: "Small", medium: "Medium", large: "Large" },
     submit: "Heat {{volumeL}} L now",
+    duration: "~{{minutes}} min",
     capped: "The tank has room for only {{volumeL}} L more.",
     running: "Extra heating is already running.",
     dismiss: "OK",

@@ -27,6 +27,8 @@ export const home = {
     usualLevel: "Usual level",
     available_one: "Hot water for {{count}} bath",
     available_other: "Hot water for {{count}} baths",
+    estimated_one: "Hot water for about {{count}} bath",
+    estimated_other: "Hot water for about {{count}} baths",
     unavailable: "Too little hot water for a bath",
     readyIn: "Ready in about {{minutes}} min",
     ready: "Ready to get in",

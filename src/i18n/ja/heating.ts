@@ -8,6 +8,7 @@ export const heating: Translation<typeof en.heating> = {
     amountLabel: "沸き増し量",
     amount: { small: "少なめ", medium: "ふつう", large: "多め" },
     submit: "{{volumeL}} L を沸き増し",
+    duration: "約{{minutes}}分",
     capped: "タンクの空きはあと {{volumeL}} L です。",
     running: "すでに沸き増し中です。",
     dismiss: "OK",

@@ -29,6 +29,7 @@ export const home: Translation<typeof en.home> = {
     label: "お風呂",
     usualLevel: "いつもの湯量",
     available_other: "お風呂{{count}}回分",
+    estimated_other: "お風呂約{{count}}回分",
     unavailable: "お湯が足りません",
     readyIn: "あと約{{minutes}}分",
     ready: "入浴できます",

@@ -59,3 +59,8 @@ test("a watcher who cannot operate sees no control", async () => {
   const name = /Fill bath|Reserve|Extra heating|Away stop|^Heating/;
   expect(screen.queryAllByRole("button", { name })).toEqual([]);
 });
+
+test("the bath count is an estimate without a tank temperature", async () => {
+  await renderHome({ status: createStatus({ tankTempC: null }) });
+  expect(screen.getByText("Hot water for about 2 baths")).toBeOnTheScreen();
+});
