@@ -66,7 +66,7 @@ test("usage and automation", async ({ phone, page, server, household }) => {
   await phone.openTab("Automation");
   await phone.getText("Confirmed by the heater").waitFor();
   await captureScreen(page, "limited-automation");
-  await phone.getText("Acts on gusts").scrollIntoViewIfNeeded();
+  await phone.getText("no storm is forecast").scrollIntoViewIfNeeded();
   await captureScreen(page, "limited-storm-reserve");
   await server.moveClockTo("12:00");
   await phone.openTab("Usage");
