@@ -32,6 +32,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "*.screens.ts", timeout: 600_000, teardown: "sheets" },
+    { name: "timings", testMatch: "*.bench.ts", timeout: 600_000 },
     { name: "sheets", testMatch: "*.teardown.ts", timeout: 600_000 },
   ],
 });

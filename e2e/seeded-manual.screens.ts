@@ -1,11 +1,11 @@
 import { captureScreen } from "./support/capture";
 import { test } from "./support/fixtures";
+import { signInToSeededHousehold } from "./support/seeded-household";
 
 test.use({ isSeeded: true });
 
 test("the maker's PDF manual", async ({ phone, page, server }) => {
-  const credentials = { email: "owner@example.com", password: "hotwell-dev" };
-  await phone.openSignedIn(await server.request("POST", "/auth/login", credentials));
+  await phone.openSignedIn(await signInToSeededHousehold(server));
   await phone.openTab("Support");
   await phone.tap("Manual");
   await page.getByTitle("Maker's manual").waitFor();

@@ -47,9 +47,19 @@ export async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
+// The tab navigator sets state on a timer after each change of tab.
+function waitForTabTransition() {
+  const delayMs = 50;
+  return act(async () => {
+    if ("clock" in setTimeout) jest.advanceTimersByTime(delayMs);
+    else await new Promise((resolve) => setTimeout(resolve, delayMs));
+  });
+}
+
 export async function openTab(name) {
   const tab = await screen.findByRole("tab", { name });
   await act(async () => fireEvent.press(tab));
+  await waitForTabTransition();
 }
 
 export async function typeText(label, text) {
