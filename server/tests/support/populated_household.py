@@ -2,9 +2,10 @@ from datetime import timedelta
 from uuid import uuid4
 
 from dev.simulator.profiles import REFERENCE_DEVICE
+from dev.support import SAMPLE_SUPPORT_SETTINGS
 from hotwell.database import db
 from hotwell.support.manuals import store_manual
-from hotwell.support.settings import SupportSettings, set_support_settings
+from hotwell.support.settings import set_support_settings
 
 RESERVATION = {"readyAt": "21:00", "repeatDaily": True, "tempC": 41, "level": 6}
 SOLAR_HOME = {"homeLat": 35.7, "homeLon": 139.8, "hasSolar": True, "solarKw": 4}
@@ -19,7 +20,7 @@ def populate_household(household, now):
         assert response.status_code < 300, response.text
         return response.get_json(silent=True)
 
-    set_support_settings(owner.app, SupportSettings(support_email="support@example.com"))
+    set_support_settings(owner.app, SAMPLE_SUPPORT_SETTINGS)
     with owner.app.app_context():
         store_manual(REFERENCE_DEVICE.model, b"%PDF-1.7")
         db.session.commit()
