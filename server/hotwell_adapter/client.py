@@ -62,7 +62,7 @@ class AdapterClient:
         """Read the heater, connect if necessary, and send whatever the server lacks."""
         with self._lock:
             if not self._connection.is_open and self._connection.try_open():
-                self._sent_device_info = self._sent_status = None
+                self._sent_status = None
             status = self._driver.read_status()
             for report in self._driver.take_usage_reports():
                 self._store.buffer_report(report)
@@ -79,7 +79,8 @@ class AdapterClient:
                 self._connection.close()
 
     def press_pairing_button(self) -> None:
-        """The next poll reports the press."""
+        """The next poll reports the press, and repeats the device information for the link."""
+        self._sent_device_info = None
         self._pairing_pressed_at_seconds = self._get_monotonic_seconds()
 
     def disconnect(self) -> None:
