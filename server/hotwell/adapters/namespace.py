@@ -16,6 +16,7 @@ from hotwell.adapters.models import Adapter, HeaterStatus
 from hotwell.adapters.redelivery import resend_unanswered_commands
 from hotwell.adapters.schemas import AdapterCredentials
 from hotwell.adapters.status import apply_status_report, mark_offline
+from hotwell.adapters.unchanged_status import renew_unchanged_status
 from hotwell.commands.lifecycle import apply_command_result
 from hotwell.database import db
 from hotwell.heaters.models import Heater
@@ -48,13 +49,13 @@ def register_adapter_namespace() -> None:
 
 
 def _register_handler(
-    event: str, schema: type[Message], store: Callable[[_Source, Message], BaseModel | None]
+    event: str, schema: type[Message], store: Callable[[Message], BaseModel | None]
 ) -> None:
     socketio.on_event(event, partial(_handle_message, schema, store), reports.NAMESPACE)
 
 
 def _handle_message(
-    schema: type[Message], store: Callable[[_Source, Message], BaseModel | None], *arguments: object
+    schema: type[Message], store: Callable[[Message], BaseModel | None], *arguments: object
 ) -> dict[str, Any]:
     """Acknowledge only after commit, because the adapter then forgets the message."""
     try:
@@ -63,7 +64,7 @@ def _handle_message(
         return _describe_refusal(error)
     try:
         with message_queue.acquire_slot():
-            reply = store(_lock_source(), message)
+            reply = store(message)
             db.session.commit()
     except ValidationError:
         # The server's own failure, such as a lazy load during an outage: the adapter must retry.
@@ -107,7 +108,8 @@ def _handle_disconnection(reason: str) -> None:
         db.session.commit()
 
 
-def _store_device_info(source: _Source, device_info: reports.DeviceInfo) -> None:
+def _store_device_info(device_info: reports.DeviceInfo) -> None:
+    source = _lock_source()
     adapter = db.session.get_one(Adapter, source.status.adapter_id)
     for name, value in device_info:
         setattr(adapter, name, value)
@@ -115,31 +117,40 @@ def _store_device_info(source: _Source, device_info: reports.DeviceInfo) -> None
         publish_resource_change(source.heater.id, "")
 
 
-def _store_pairing(source: _Source, report: reports.PairingReport) -> None:
+def _store_pairing(report: reports.PairingReport) -> None:
+    source = _lock_source()
     adapter = db.session.get_one(Adapter, source.status.adapter_id)
     adapter.pairing_pressed_at = get_now() - timedelta(seconds=report.age_seconds)
 
 
-def _store_status(source: _Source, report: reports.StatusReport) -> StatusAcknowledgement:
-    now = get_now()
-    # The first acknowledgement gives the adapter the clock by which it checks deadlines.
-    if session.pop("is_first_status", False) and source.heater is not None:
-        resend_unanswered_commands(source.heater)
-    apply_status_report(source.status, source.heater, report, now)
-    timezone = source.heater.timezone if source.heater else None
-    return StatusAcknowledgement(server_time=now, timezone=timezone, is_busy=message_queue.is_busy)
+def _store_status(report: reports.StatusReport) -> StatusAcknowledgement:
+    is_first = session.pop("is_first_status", False)
+    timezone = renew_unchanged_status(session["adapter_id"], report, get_now())
+    if timezone is None:
+        source = _lock_source()
+        # The first acknowledgement gives the adapter the clock by which it checks deadlines.
+        if is_first and source.heater is not None:
+            resend_unanswered_commands(source.heater)
+        apply_status_report(source.status, source.heater, report, get_now())
+        timezone = source.heater.timezone if source.heater else None
+    return StatusAcknowledgement(
+        server_time=get_now(), timezone=timezone, is_busy=message_queue.is_busy
+    )
 
 
-def _store_command_result(source: _Source, result: reports.CommandResult) -> None:
+def _store_command_result(result: reports.CommandResult) -> None:
+    source = _lock_source()
     if source.heater is not None:
         apply_command_result(source.heater, result)
 
 
-def _store_draw(source: _Source, report: reports.DrawReport) -> None:
+def _store_draw(report: reports.DrawReport) -> None:
+    source = _lock_source()
     if source.heater is not None:
         record_draw(source.heater, report)
 
 
-def _store_heating_run(source: _Source, report: reports.HeatingRunReport) -> None:
+def _store_heating_run(report: reports.HeatingRunReport) -> None:
+    source = _lock_source()
     if source.heater is not None:
         record_heating_run(source.heater, report)

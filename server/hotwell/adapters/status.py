@@ -1,4 +1,4 @@
-"""The only writers of `HeaterStatus`. Callers hold the row's lock."""
+"""Changes to a `HeaterStatus`. Callers hold the row's lock."""
 
 from datetime import datetime, timedelta
 

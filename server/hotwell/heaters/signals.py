@@ -16,8 +16,8 @@ class StatusChange:
 
 
 status_reported = Signal(
-    "Sent with change=StatusChange on every report, under the heater's lock. "
-    "Most reports change nothing, so a receiver returns before any query in that case."
+    "Sent with change=StatusChange under the heater's lock, for each report that changes a "
+    "reading, brings the heater online, or arrives while a command is open."
 )
 heater_updated = Signal("Sent with changed_names=set[str], the Heater attributes that changed.")
 member_removing = Signal(

@@ -7,6 +7,7 @@ from hotwell.database import db
 from hotwell.sockets import socketio
 from hotwell.usage.models import Draw, HeatingRun
 from hotwell_adapter.reports import NAMESPACE
+from tests.support.households import take_events
 
 
 def select_values(app, column):
@@ -86,3 +87,19 @@ def test_replayed_start_does_not_reopen_a_heating_run(app, household, clock):
     household.adapter.send("heatingRun", run | {"endedAt": clock.now.isoformat()})
     household.adapter.send("heatingRun", run)
     assert select_values(app, HeatingRun.ended_at) == [clock.now]
+
+
+@pytest.mark.parametrize(
+    "solar_shift", [None, {"date": "2027-01-12", "startTime": "10:00", "plannedShiftMinutes": 60}]
+)
+def test_unchanged_report_is_published_without_reading_the_heater(
+    household, clock, monkeypatch, solar_shift
+):
+    household.adapter.report_status(solarShift=solar_shift)
+    previous = household.get_status()
+    socket = household.owner.open_socket()
+    monkeypatch.delattr("hotwell.adapters.service.find_linked_heater")
+    clock.advance(seconds=60)
+    assert household.adapter.report_status()["timezone"] == "Asia/Tokyo"
+    changes = {"version": previous["version"] + 1, "reportedAt": "2027-01-11T03:01:00Z"}
+    assert take_events(socket, "status") == [household.get_status()] == [previous | changes]
