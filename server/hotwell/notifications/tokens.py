@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from hotwell.database import db
@@ -12,6 +12,8 @@ from hotwell.services import get_now
 
 def register_token(session_id: UUID, registration: PushTokenRegistration) -> None:
     """A token belongs to the last session that registered it, as a phone has one user at a time."""
+    # Concurrent registrations would otherwise violate the unique constraint on `token`.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(registration.token))))
     db.session.execute(
         delete(PushToken).where(
             PushToken.token == registration.token, PushToken.session_id != session_id

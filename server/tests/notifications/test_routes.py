@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.households import sign_up
+from tests.support.households import run_concurrently, sign_up
 from tests.support.push import list_pushes, mute_notifications, register_push_token
 
 PREFERENCES_PATH = "/me/notification-preferences"
@@ -39,6 +39,13 @@ def test_token_moves_to_the_next_user_of_the_phone(app, user, fakes, run_jobs):
     send_test(user)
     run_jobs()
     assert list_pushes(fakes) == []
+
+
+def test_concurrent_registrations_of_one_token_all_succeed(app):
+    users = [sign_up(app) for _ in range(4)]
+    body = {"token": "a1b2c3", "platform": "ios"}
+    responses = run_concurrently(lambda index: users[index].post("/me/push-tokens", body), 4)
+    assert [response.status_code for response in responses] == [204] * 4
 
 
 def test_deleted_token_receives_nothing(user, fakes, run_jobs):
