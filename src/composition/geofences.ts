@@ -75,6 +75,8 @@ export async function handleGeofenceEvent(
   }
   try {
     await reportEntry(container, previous.heaterId, ENTRY_RETRY_DELAYS_MS);
+    const { queryKey } = createGeoSettingQuery(container, previous.heaterId);
+    void container.queryClient.invalidateQueries({ queryKey });
   } catch (error) {
     if (!hasErrorCode(error, "unauthorized", "forbidden", "notFound")) throw error;
     await removeGeofence(container, previous.id);

@@ -22,4 +22,4 @@ class GeoSettingResponse(CamelModel):
 
 class GeofenceEntryResponse(CamelModel):
     is_triggered: bool
-    """False if homecoming is off, or if the user had an alert within the last 6 hours."""
+    """False if homecoming is off, push cannot reach the user, or the 6-hour limit applies."""

@@ -11,7 +11,11 @@ from hotwell.homecoming.alert import create_homecoming_alert
 from hotwell.homecoming.errors import HomecomingErrorCode
 from hotwell.homecoming.models import GeoSetting
 from hotwell.homecoming.schemas import GeoSettingUpdate
-from hotwell.notifications.service import notify_users
+from hotwell.notifications.service import (
+    NotificationKind,
+    find_push_reachable_user_ids,
+    notify_users,
+)
 from hotwell.services import get_now
 from hotwell.sockets import publish_resource_change
 
@@ -42,7 +46,10 @@ def save_setting(membership: Membership, update: GeoSettingUpdate) -> None:
 
 
 def record_geofence_entry(membership: Membership) -> bool:
-    """Queue the homecoming alert if it is due, and return whether it was."""
+    """Queue the homecoming alert if it is due, and return whether it was.
+
+    No `changed` event is published, because it would reveal the arrival to the whole household.
+    """
     # The limit is per user, so the user's settings for every heater are locked together.
     settings = db.session.scalars(
         select(GeoSetting)
@@ -53,6 +60,8 @@ def record_geofence_entry(membership: Membership) -> bool:
     setting = next((item for item in settings if item.heater_id == membership.heater_id), None)
     if setting is None or not setting.enabled or membership.heater.home_lat is None:
         return False
+    if not find_push_reachable_user_ids([membership.user_id], NotificationKind.HOMECOMING):
+        return False
     now = get_now()
     trigger_times = [item.last_triggered_at for item in settings if item.last_triggered_at]
     if trigger_times and now - max(trigger_times) < MIN_ALERT_INTERVAL:
@@ -60,5 +69,4 @@ def record_geofence_entry(membership: Membership) -> bool:
     setting.last_triggered_at = now
     alert = create_homecoming_alert(membership.heater)
     notify_users(alert, [membership.user_id], Permission.OPERATE)
-    publish_resource_change(membership.heater_id, "geo-setting")
     return True

@@ -1,7 +1,12 @@
 import pytest
 
-from tests.support.households import ScriptedAdapter, create_household, run_concurrently
-from tests.support.push import list_pushes, register_push_token
+from tests.support.households import (
+    ScriptedAdapter,
+    create_household,
+    run_concurrently,
+    take_events,
+)
+from tests.support.push import list_pushes, mute_notifications, register_push_token
 
 HOME = {"homeLat": 35.6, "homeLon": 139.7}
 ENABLED = {"enabled": True, "radiusM": 1000}
@@ -62,6 +67,12 @@ def test_entry_notifies_only_the_member_who_arrived(household, report_entry, fak
     ]
 
 
+def test_entry_sends_no_event_to_other_members(household, report_entry):
+    socket = household.add_member().open_socket()
+    report_entry()
+    assert take_events(socket, "changed") == []
+
+
 def test_alert_repeats_only_after_six_hours(report_entry, clock):
     results = [report_entry()]
     clock.advance(hours=6, seconds=-1)
@@ -96,6 +107,12 @@ def test_entry_while_off_does_not_consume_the_limit(report_entry, save_setting):
     first_result = report_entry()
     save_setting()
     assert (first_result, report_entry()) == (False, True)
+
+
+def test_entry_while_muted_does_not_consume_the_limit(household, report_entry):
+    mute_notifications(household.owner, "homecoming")
+    assert report_entry() is False
+    assert household.owner.get(f"{household.path}/geo-setting").json["lastTriggeredAt"] is None
 
 
 def test_alert_says_when_the_heater_is_offline(household, report_entry, fakes, run_jobs):
