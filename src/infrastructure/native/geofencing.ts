@@ -11,6 +11,8 @@ export function defineGeofenceTask(handleEvent: (event: GeofenceEvent) => Promis
   TaskManager.defineTask<TaskData | null>(TASK_NAME, async ({ data }) => {
     // `data` is null when the system reports an error.
     if (!data?.region.identifier) return;
+    // iOS reports an unknown position as an exit, which would make the next entry a false arrival.
+    if (data.region.state === Location.GeofencingRegionState.Unknown) return;
     const isInside = data.eventType === Location.GeofencingEventType.Enter;
     await handleEvent({
       geofenceId: data.region.identifier,

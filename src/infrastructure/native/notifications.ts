@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import type { NotificationService, PushToken } from "@/domain/ports";
+import type { NotificationService, PermissionState, PushToken } from "@/domain/ports";
 import { convertToPermissionState } from "@/infrastructure/native/permission-state";
 
 // The server names this channel in every Android push.
@@ -25,16 +25,26 @@ async function createChannel(): Promise<void> {
   });
 }
 
+/** Android reports `granted` even if the user has turned off the app's notifications or channel. */
+async function resolvePermissionState(
+  response: Notifications.NotificationPermissionsStatus,
+): Promise<PermissionState> {
+  if (!response.granted) return convertToPermissionState(response);
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  const isChannelOff = channel?.importance === Notifications.AndroidImportance.NONE;
+  return response.status === "denied" || isChannelOff ? "blocked" : "granted";
+}
+
 function convertToPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
   return { token: data, platform: type === "ios" ? "ios" : "android" };
 }
 
 export const notifications: NotificationService = {
-  getPermission: async () => convertToPermissionState(await Notifications.getPermissionsAsync()),
+  getPermission: async () => resolvePermissionState(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     await createChannel();
-    return convertToPermissionState(await Notifications.requestPermissionsAsync());
+    return resolvePermissionState(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {

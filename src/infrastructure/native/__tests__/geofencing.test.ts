@@ -91,6 +91,12 @@ test.each([
   expect(events).toEqual([{ geofenceId: "a", side }]);
 });
 
+test("the exit that iOS reports for an unknown position is not an event", async () => {
+  const region = { identifier: "a", state: Location.GeofencingRegionState.Unknown };
+  const data = { eventType: Location.GeofencingEventType.Exit, region };
+  expect(await runTask({ data, error: null })).toEqual([]);
+});
+
 test("a task error is not an event", async () => {
   expect(await runTask({ data: null, error: { message: "Unavailable" } })).toEqual([]);
 });

@@ -5,7 +5,9 @@ import {
 } from "@/infrastructure/native/notifications";
 
 jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  getPermissionsAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
@@ -48,6 +50,17 @@ test("the channel exists before permission is requested", async () => {
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
   );
+});
+
+test.each([
+  ["granted", "no channel exists", "granted", null],
+  ["granted", "the channel is on", "granted", { importance: 6 }],
+  ["blocked", "the channel is off", "granted", { importance: 2 }],
+  ["blocked", "Android has disabled the app's notifications", "denied", null],
+])("a granted permission is %s if %s", async (expected, _condition, status, channel) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true, status });
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+  expect(await notifications.getPermission()).toBe(expected);
 });
 
 test("the token is the platform's own", async () => {
