@@ -21,6 +21,33 @@ test("bath ready arrives and leads to Home", async ({ phone, page, server }) => 
   await expect(page.getByRole("tab", { name: "Home", selected: true })).toBeVisible();
 });
 
+test("hot water running low opens Extra heating and sends no command", async ({
+  phone,
+  page,
+  household,
+}) => {
+  await phone.openTab("Automation");
+  await household.changeAdapter({ tankRemainingL: 50 });
+  await tapNotification(phone, "Hot water is running low");
+  await expect(page.getByRole("heading", { name: "Extra heating" })).toBeVisible();
+  expect((await household.request("GET", "commands")).items).toEqual([]);
+});
+
+test("a route opens its sheet only after unsaved changes are discarded", async ({
+  phone,
+  page,
+}) => {
+  const sheetTitle = page.getByRole("heading", { name: "Fill bath" });
+  await openLink(phone, "hotwell://reservations");
+  await phone.tap(/^Add /);
+  await page.getByRole("switch", { name: /^Repeat/ }).click();
+  await openLink(phone, "hotwell://home?fillBath=1");
+  await phone.getButton("Discard").waitFor();
+  await expect(sheetTitle).toHaveCount(0);
+  await phone.tap("Discard");
+  await expect(sheetTitle).toBeVisible();
+});
+
 test("a tap opens the heater that the notification is about", async ({
   phone,
   page,

@@ -1,4 +1,8 @@
-import type { NavigationContainerRefWithCurrent, StaticParamList } from "@react-navigation/native";
+import {
+  CommonActions,
+  type NavigationContainerRefWithCurrent,
+  type StaticParamList,
+} from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useContainer } from "@/composition/use-container";
@@ -84,8 +88,18 @@ function openDestination(navigation: Navigation, destination: Destination): void
   if ("tab" in destination) {
     const { tab, date, overlay } = destination;
     const params = tab === "Usage" ? { screen: tab, params: { date } } : { screen: tab };
-    navigation.navigate("Main", params, { pop: true });
-    if (overlay) navigation.navigate(overlay);
+    const state = navigation.getRootState();
+    if (state === undefined) return;
+    const mainRoute = state.routes.find(({ name }) => name === "Main");
+    const overlayRoutes = overlay ? [{ name: overlay }] : [];
+    // One action, so that a form with unsaved changes blocks or resumes the tab and overlay together.
+    navigation.dispatch(
+      CommonActions.reset({
+        ...state,
+        index: overlayRoutes.length,
+        routes: [{ ...mainRoute, name: "Main", params }, ...overlayRoutes],
+      }),
+    );
   } else if (destination.screen === "AcceptInvitation") {
     navigation.navigate(destination.screen, { code: destination.code }, { pop: true });
   } else {
