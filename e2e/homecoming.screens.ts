@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { captureScreen } from "./support/capture";
 import { test } from "./support/fixtures";
-import { enableHomecoming, movePhone, openHomecoming } from "./support/homecoming";
+import { enableHomecoming, HOME, movePhone, openHomecoming } from "./support/homecoming";
+import { joinHousehold } from "./support/invitations";
 import { openLink } from "./support/notifications";
 
 async function captureCard(page: Page, name: string) {
@@ -36,6 +37,36 @@ test("homecoming without a home", async ({ phone, page, household }) => {
   await phone.openSignedIn(household.session);
   await phone.openTab("Automation");
   await captureCard(page, "homecoming-needs-home");
+});
+
+test("homecoming at both radius limits, without a map", async ({ phone, page, server }) => {
+  const household = await openHomecoming(phone, server);
+  await page.evaluate(() =>
+    Object.assign(globalThis.hotwellDev.container.services, { HomeMap: null }),
+  );
+  await enableHomecoming(phone);
+  await phone.getText(/^Saved$/).waitFor({ state: "hidden" });
+  for (const [radiusM, distance] of [
+    [300, "300 m"],
+    [10_000, "10 km"],
+  ]) {
+    await household.request("PUT", "geo-setting", { enabled: true, radiusM });
+    await page.getByRole("img", { name: `A circle reaching ${distance} from home` }).waitFor();
+    await captureCard(page, `homecoming-no-map-${radiusM}`);
+  }
+});
+
+test("homecoming for a watcher who cannot operate", async ({ phone, page, server }) => {
+  const household = await server.createHousehold(HOME);
+  await phone.openSignedIn(await joinHousehold(server, household, "Ren", { role: "watcher" }));
+  await phone.openTab("Automation");
+  await captureCard(page, "homecoming-read-only");
+});
+
+test("homecoming that fails to load", async ({ phone, page, server }) => {
+  await page.route("**/geo-setting", (route) => route.abort());
+  await openHomecoming(phone, server);
+  await captureCard(page, "homecoming-load-error");
 });
 
 test("notification preferences", async ({ phone, page, household, context }) => {

@@ -6,7 +6,7 @@ import { useContainer } from "@/composition/use-container";
 import { usePushPermission } from "@/composition/use-permissions";
 import { usePushGateway, usePushRegistration } from "@/composition/use-push";
 import { useRequestPushPermission } from "@/composition/use-push-permission";
-import { useSession } from "@/composition/use-stores";
+import { useLiveState, useSession } from "@/composition/use-stores";
 import { Button } from "@/design-system/atoms/button";
 import { Skeleton } from "@/design-system/atoms/skeleton";
 import { Text } from "@/design-system/atoms/text";
@@ -73,6 +73,7 @@ function TestButton(): ReactElement {
   const showToast = useToast();
   const userId = useSession((session) => session.user?.id ?? "");
   const isRegistered = usePushRegistration().data === true;
+  const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
   const send = useMutation({
     mutationFn: () =>
       gateway.send(
@@ -90,7 +91,7 @@ function TestButton(): ReactElement {
         icon="send"
         label={t("notifications.test.send")}
         isBusy={send.isPending}
-        isDisabled={!isRegistered}
+        isDisabled={!isRegistered || !isPhoneOnline}
         onPress={send.mutate}
       />
       <ErrorNotice error={send.error} />

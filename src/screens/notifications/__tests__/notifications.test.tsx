@@ -111,6 +111,13 @@ describe("screen", () => {
     expect(server.listBodies("POST /me/notifications")).toMatchObject([{ userId: USER.id }]);
   });
 
+  test("the test notification is disabled while the phone is offline", async () => {
+    const { container } = await openScreen("granted");
+    await screen.findByRole("button", { name: "Send a test notification", disabled: false });
+    await act(async () => container.liveStore.setState({ isPhoneOnline: false }));
+    expect(screen.getByRole("button", { name: "Send a test notification" })).toBeDisabled();
+  });
+
   test("blocked permission leads to the phone's settings", async () => {
     const { container } = await openScreen("blocked");
     await pressButton("Open the phone's settings");
