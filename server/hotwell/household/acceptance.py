@@ -28,10 +28,15 @@ _JOINED_BODY = LocalizedText(
 
 def accept_invitation(user: User, code: str) -> Membership:
     """The code grants access whatever the address of `user`, and an address alone grants none."""
-    invitation = _lock_valid_invitation(code)
+    invitation = _lock_invitation(code)
     heater = invitation.heater
+    # Checked first, so that a repeated request is not told to ask for a new invitation.
     if db.session.get(Membership, (heater.id, user.id)) is not None:
         raise ConflictError(HouseholdErrorCode.ALREADY_JOINED, "The caller is already a member")
+    if invitation.email is None:
+        raise InvalidFieldError("code", "has been used", HouseholdErrorCode.INVITATION_USED)
+    if invitation.expires_at <= get_now():
+        raise InvalidFieldError("code", "has expired", HouseholdErrorCode.INVITATION_EXPIRED)
     membership = Membership(
         heater=heater,
         user=user,
@@ -49,7 +54,7 @@ def accept_invitation(user: User, code: str) -> Membership:
     return membership
 
 
-def _lock_valid_invitation(code: str) -> Invitation:
+def _lock_invitation(code: str) -> Invitation:
     query = select(Invitation).filter_by(code_hash=hash_code(code))
     invitation = db.session.scalar(query.options(joinedload(Invitation.heater)))
     if invitation is not None:
@@ -58,10 +63,6 @@ def _lock_valid_invitation(code: str) -> Invitation:
         invitation = db.session.scalar(query.execution_options(populate_existing=True))
     if invitation is None:
         raise InvalidFieldError("code", "is unknown", HouseholdErrorCode.INVITATION_UNKNOWN)
-    if invitation.email is None:
-        raise InvalidFieldError("code", "has been used", HouseholdErrorCode.INVITATION_USED)
-    if invitation.expires_at <= get_now():
-        raise InvalidFieldError("code", "has expired", HouseholdErrorCode.INVITATION_EXPIRED)
     return invitation
 
 

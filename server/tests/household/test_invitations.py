@@ -93,6 +93,11 @@ def test_used_code_is_named(user, invitee, code):
     assert accept_code(user, code).json["code"] == "invitationUsed"
 
 
+def test_repeated_acceptance_reports_the_membership(invitee, code):
+    accept_code(invitee, code)
+    assert accept_code(invitee, code).json["code"] == "alreadyJoined"
+
+
 def test_code_expires_after_7_days(household, invitee, code, clock):
     clock.advance(days=7)
     assert accept_code(invitee, code).json["code"] == "invitationExpired"
