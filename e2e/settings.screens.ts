@@ -44,6 +44,8 @@ test("heater settings", async ({ phone, page, household }) => {
   await phone.getText("Saved").waitFor({ state: "hidden" });
   await phone.tap(/^Home location\s*Set/);
   await captureScreen(page, "settings-home-location");
+  await phone.tap("Remove the location");
+  await captureScreen(page, "settings-remove-location");
 });
 
 test("account settings", async ({ phone, page, household }) => {
@@ -65,6 +67,18 @@ test("account settings", async ({ phone, page, household }) => {
   await phone.tap("Save");
   await phone.getText("That isn't your current password.").waitFor();
   await captureScreen(page, "settings-password-refused");
+});
+
+test("a member's settings", async ({ phone, page, server, household }) => {
+  await phone.openSignedIn(await joinHousehold(server, household, "Ken"));
+  await phone.tap("Settings");
+  await phone.getText("Owner").waitFor();
+  await captureScreen(page, "settings-member");
+  await phone.tap(/^Ken/);
+  await captureScreen(page, "settings-display-name");
+  await phone.tap("Close");
+  await phone.tap("Leave household");
+  await captureScreen(page, "household-leave");
 });
 
 test("a watcher's settings", async ({ phone, page, server, household }) => {
