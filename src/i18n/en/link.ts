@@ -26,6 +26,7 @@ export const link = {
     stopScanning: "Stop scanning",
     field: "Or type the adapter ID",
     label: "Adapter ID",
+    alreadyListed: "You already have this heater. It's {{name}} on your Home screen.",
     foreignCode: "That isn't an adapter's label. Try the code beside the ID.",
     cameraDenied: "Hotwell can't use the camera. Allow it in settings, or type the ID below.",
   },

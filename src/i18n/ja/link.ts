@@ -29,6 +29,7 @@ export const link: Translation<typeof en.link> = {
     stopScanning: "読み取りをやめる",
     field: "またはアダプターIDを入力",
     label: "アダプターID",
+    alreadyListed: "この給湯機は「{{name}}」として登録済みです。ホーム画面から利用できます。",
     foreignCode: "アダプターのラベルではありません。IDの横のコードを読み取ってください。",
     cameraDenied: "カメラを使用できません。設定で許可するか、下にIDを入力してください。",
   },

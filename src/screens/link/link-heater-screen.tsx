@@ -7,6 +7,7 @@ import { FormField } from "@/components/common/form-field";
 import { useForm } from "@/components/common/use-form";
 import { AdapterIllustration } from "@/components/link/adapter-illustration";
 import { useContainer } from "@/composition/use-container";
+import { useHeaterList } from "@/composition/use-heater";
 import { Button } from "@/design-system/atoms/button";
 import { useToast } from "@/design-system/molecules/toast";
 import {
@@ -38,11 +39,17 @@ export function LinkHeaterScreen(): ReactElement {
   const navigation = useNavigation();
   const container = useContainer();
   const showToast = useToast();
+  const heaters = useHeaterList().data;
   const [step, setStep] = useState<LinkStep>("button");
   const [home, setHome] = useState<Coordinates | null>(null);
   const idForm = useForm({
     initialValues: { adapterId: "" },
     rules: { adapterId: checkAdapterId },
+    validate(values) {
+      const typedId = normalizeAdapterId(values.adapterId);
+      const heater = heaters?.find((item) => item.adapterId === typedId);
+      return heater ? { adapterId: t("link.id.alreadyListed", { name: heater.name }) } : {};
+    },
     onSubmit: () => setStep("search"),
   });
   const nameForm = useForm({

@@ -26,6 +26,16 @@ test("a malformed ID is reported beside the field", async () => {
   expect(await screen.findByText(/The ID has 12 characters/)).toBeOnTheScreen();
 });
 
+test("the ID of a heater that the user has is answered with its name", async () => {
+  await renderApp();
+  await pressButton(/Maple Street/);
+  await pressButton("Link another heater");
+  await pressButton("I've pressed it");
+  await pressButton("It's connected");
+  await submitId();
+  expect(await screen.findByRole("alert")).toHaveTextContent(/already have .* Maple Street/);
+});
+
 test("a denied camera offers the phone's settings", async () => {
   await openIdStep({ services: { camera: { requestPermission: async () => "blocked" } } });
   await pressButton("Scan the label");
