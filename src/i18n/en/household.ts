@@ -72,8 +72,8 @@ export const household = {
     access: "You lose access to this heater and its notifications straight away.",
     rejoin: "To come back, you'll need a new invitation from the owner.",
     confirm: "Leave",
-    done: "You've left {{name}}",
   },
+  accessEnded: "You no longer have access to {{name}}",
   switcher: {
     title: "Your heaters",
     hint: "Switch heater",

@@ -75,8 +75,8 @@ export const household: Translation<typeof en.household> = {
     access: "この給湯機の利用と通知の受け取りが、すぐにできなくなります。",
     rejoin: "再び参加するには、オーナーからの新しい招待が必要です。",
     confirm: "抜ける",
-    done: "{{name}} から抜けました",
   },
+  accessEnded: "{{name}} は利用できなくなりました",
   switcher: {
     title: "給湯機の切り替え",
     hint: "給湯機を切り替える",

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Consequence } from "@/components/settings/consequence";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
-import { useToast } from "@/design-system/molecules/toast";
 import { removeHeater } from "@/screens/household/heater-list";
 import { ConfirmationSheet } from "@/screens/settings/confirmation-sheet";
 
@@ -11,12 +10,10 @@ export function LeaveHouseholdSheet(): ReactElement {
   const { t } = useTranslation();
   const container = useContainer();
   const { id, name } = useHeater();
-  const showToast = useToast();
 
   async function leaveHousehold(): Promise<void> {
     await container.api.delete("/heaters/{heater_id}/membership", { path: { heater_id: id } });
     removeHeater(container, id);
-    showToast(t("household.leave.done", { name }));
   }
 
   return (

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Consequence } from "@/components/settings/consequence";
 import { useContainer } from "@/composition/use-container";
 import { useHeater } from "@/composition/use-heater";
-import { useToast } from "@/design-system/molecules/toast";
 import { removeHeater } from "@/screens/household/heater-list";
 import { ConfirmationSheet } from "@/screens/settings/confirmation-sheet";
 import { OfflineHeaterWarning } from "@/screens/settings/offline-heater-warning";
@@ -12,12 +11,10 @@ export function UnlinkHeaterSheet(): ReactElement {
   const { t } = useTranslation();
   const container = useContainer();
   const heater = useHeater();
-  const showToast = useToast();
 
   async function unlinkHeater(): Promise<void> {
     await container.api.delete("/heaters/{heater_id}", { path: { heater_id: heater.id } });
     removeHeater(container, heater.id);
-    showToast(t("settings.unlink.done", { name: heater.name }));
   }
 
   return (

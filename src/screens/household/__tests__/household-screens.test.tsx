@@ -121,3 +121,26 @@ test("an open sheet does not pass on to the next heater when its own is lost", a
   await screen.findByRole("heading", { name: "Cedar Lane" });
   expect(screen.queryByRole("button", { name: "Unlink" })).toBeNull();
 });
+
+test("a removed member is told which heater is gone", async () => {
+  const { server } = await renderApp({ heater: createHeater({ role: "member" }) });
+  await screen.findByText("200 of 460 L");
+  server.replies["GET /heaters"] = { items: [] };
+  await act(async () => server.socketHandlers.onConnectionChange(false));
+  expect(await screen.findByText("You no longer have access to Maple Street")).toBeOnTheScreen();
+});
+
+test("unlinking is confirmed by the heater's name", async () => {
+  const { server } = await openSettings({ replies: { [`DELETE ${HEATER_PATH}`]: "" } });
+  await pressButton("Unlink heater");
+  server.replies["GET /heaters"] = { items: [] };
+  await pressButton("Unlink");
+  expect(await screen.findByText("Maple Street is unlinked")).toBeOnTheScreen();
+});
+
+test("signing out reports no lost heater", async () => {
+  await openSettings();
+  await pressButton("Sign out");
+  await screen.findByRole("button", { name: "Sign in" });
+  expect(screen.queryByText(/Maple Street/)).toBeNull();
+});
