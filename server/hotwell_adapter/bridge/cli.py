@@ -3,6 +3,7 @@ import signal
 import sqlite3
 import threading
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack, contextmanager
 from ipaddress import IPv4Address
 from pathlib import Path
@@ -134,7 +135,6 @@ def run_bridge(
         client = AdapterClient(
             server_url=server_url, adapter_id=adapter_id, secret=secret, driver=driver, store=store
         )
-        stack.callback(client.disconnect)
         _poll_until_signalled(client, directory)
 
 
@@ -154,11 +154,15 @@ def _poll_until_signalled(client: AdapterClient, directory: StateDirectory) -> N
     stop_event = threading.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: stop_event.set())
-    while not stop_event.is_set():
-        if directory.take_pairing_request():
-            client.press_pairing_button()
-        client.poll_heater()
-        stop_event.wait(LOOP_INTERVAL_SECONDS)
+    with ThreadPoolExecutor() as pool:
+        polling = pool.submit(client.run_until_stopped, stop_event, LOOP_INTERVAL_SECONDS)
+        try:
+            while not stop_event.wait(LOOP_INTERVAL_SECONDS):
+                if directory.take_pairing_request():
+                    client.press_pairing_button()
+        finally:
+            stop_event.set()
+        polling.result()
 
 
 @contextmanager

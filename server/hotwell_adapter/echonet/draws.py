@@ -9,12 +9,11 @@ from hotwell_adapter.echonet.properties import (
     decode_switch,
 )
 from hotwell_adapter.echonet.readings import decode_tank_remaining_l
-from hotwell_adapter.echonet.state import DriverState
+from hotwell_adapter.echonet.state import START_TIMEOUT, DriverState
 from hotwell_adapter.reports import MAX_TANK_L, DrawKind, DrawReport
 
 # The tank's sensors and the next poll both lag behind the end of a draw.
 SETTLING_DURATION = timedelta(minutes=2)
-FILL_START_TIMEOUT = timedelta(minutes=1)
 MAX_FILL_DURATION = timedelta(hours=1)
 
 
@@ -66,7 +65,7 @@ class DrawTracker:
     def _update_requested_fill(self, now: datetime) -> None:
         if (fill := self._state.bath_fill) is None:
             return
-        timeout = MAX_FILL_DURATION if fill.has_started else FILL_START_TIMEOUT
+        timeout = MAX_FILL_DURATION if fill.has_started else START_TIMEOUT
         if now - fill.requested_at > timeout or (fill.has_started and not self._is_filling):
             self._state.bath_fill = None
         elif self._is_filling:

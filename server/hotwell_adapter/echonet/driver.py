@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from hotwell_adapter.command_runner import DEADLINE_MARGIN_SECONDS
 from hotwell_adapter.commands import CommandMessage
 from hotwell_adapter.driver import CommandRefusedError
 from hotwell_adapter.echonet.capabilities import (
@@ -59,9 +60,12 @@ class EchonetDriver:
         return None if self._maps is None else build_device_info(self._maps, self._values)
 
     def read_status(self) -> StatusReport:
+        had_fault = decode_switch(self._values, Epc.HAS_FAULT)
         self._device.receive_announcements()
         self._apply_updates()
-        if self._is_poll_due():
+        # A fault is announced without its code, and the cached code belongs to an earlier one.
+        has_new_fault = decode_switch(self._values, Epc.HAS_FAULT) and not had_fault
+        if has_new_fault or self._is_poll_due():
             self._poll_heater()
         self._state_file.save_changes()
         if self._maps is None:
@@ -75,9 +79,14 @@ class EchonetDriver:
     def execute_command(self, command: CommandMessage) -> None:
         if self._maps is None:
             raise CommandRefusedError(RefusalCode.HEATER_NOT_RESPONDING)
-        self._commanded_at, self._polled_at = self._get_now(), None
+        now = self._get_now()
+        self._commanded_at, self._polled_at = now, None
+        # The local clock may be ahead; `CommandRunner` checked the margin by the server's clock.
+        deadline = max(command.expires_at, now + timedelta(seconds=DEADLINE_MARGIN_SECONDS))
         writer = PropertyWriter(self._device, self._maps)
-        executor = CommandExecutor(writer, self._values, self._state_file, self._commanded_at)
+        executor = CommandExecutor(
+            writer, self._values, self._state_file, now, lambda: self._get_now() >= deadline
+        )
         try:
             executor.execute_command(command)
         except NoResponseError as error:

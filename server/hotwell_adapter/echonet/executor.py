@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -13,9 +14,13 @@ from hotwell_adapter.echonet.properties import (
     ShiftParticipation,
     Switch,
     decode_number,
-    decode_switch,
 )
-from hotwell_adapter.echonet.readings import TANK_MODES, decode_tank_remaining_l
+from hotwell_adapter.echonet.readings import (
+    TANK_MODES,
+    decode_bath_state,
+    decode_error_code,
+    decode_tank_remaining_l,
+)
 from hotwell_adapter.echonet.state import (
     AwayStop,
     BathFill,
@@ -24,7 +29,7 @@ from hotwell_adapter.echonet.state import (
     get_shift_hour,
 )
 from hotwell_adapter.echonet.writer import PropertyWriter
-from hotwell_adapter.reports import RefusalCode
+from hotwell_adapter.reports import BathState, RefusalCode
 
 # With a tank reading to end it, extra heating may take this multiple of its nominal duration.
 EXTRA_HEAT_DEADLINE_FACTOR = 2
@@ -38,6 +43,7 @@ class CommandExecutor:
     values: PropertyValues
     state_file: StateFile
     now: datetime
+    is_expired: Callable[[], bool]
 
     def execute_command(self, command: CommandMessage) -> None:
         match command.type:
@@ -58,8 +64,13 @@ class CommandExecutor:
                 self._set_schedule(commands.SetScheduleParams.model_validate(command.params))
 
     def _check_no_fault(self) -> None:
-        if decode_switch(self.values, Epc.HAS_FAULT):
+        if decode_error_code(self.values) is not None:
             raise CommandRefusedError(RefusalCode.HEATER_FAULT)
+
+    def _check_not_expired(self) -> None:
+        """Verifying settings on a slow heater can outlast the command's `expiresAt`."""
+        if self.is_expired():
+            raise CommandRefusedError(RefusalCode.HEATER_NOT_RESPONDING)
 
     def _fill_bath(self, command_id: UUID, params: commands.FillBathParams) -> None:
         self._check_no_fault()
@@ -70,16 +81,23 @@ class CommandExecutor:
             if epc is None or (value := encode_bath_level(params.level, epc, self.values)) is None:
                 raise CommandRefusedError(RefusalCode.NOT_SUPPORTED)
             self.writer.write_setting(epc, value)
-        self.state_file.state.bath_fill = BathFill(requested_at=self.now, command_id=command_id)
-        self.state_file.save_changes()
-        self.writer.write_operation(Epc.AUTOMATIC_BATH, Switch.ON)
+        self._check_not_expired()
+        request = BathFill(requested_at=self.now, command_id=command_id)
+        with self.state_file.record_request("bath_fill", request):
+            self.writer.write_operation(Epc.AUTOMATIC_BATH, Switch.ON)
 
     def _stop_bath(self) -> None:
-        self.writer.write_operation(Epc.AUTOMATIC_BATH, Switch.OFF)
-        if self.writer.maps.can_control(Epc.BATH_REHEAT) and (
-            decode_switch(self.values, Epc.BATH_REHEAT) is not False
-        ):
-            self.writer.write_operation(Epc.BATH_REHEAT, Switch.OFF)
+        """Write both switches: readings lag, and a heater may refuse the one that is off."""
+        refusals = {}
+        for epc in (Epc.AUTOMATIC_BATH, Epc.BATH_REHEAT):
+            try:
+                self.writer.write_operation(epc, Switch.OFF)
+            except CommandRefusedError as error:
+                refusals[epc] = error
+        is_reheating = decode_bath_state(self.values) is BathState.REHEATING
+        active_epc = Epc.BATH_REHEAT if is_reheating else Epc.AUTOMATIC_BATH
+        if active_epc in refusals:
+            raise refusals[active_epc]
 
     def _start_extra_heating(self, params: commands.ExtraHeatParams) -> None:
         amount_l = quantities.EXTRA_HEAT_L[params.amount]
@@ -91,21 +109,20 @@ class CommandExecutor:
             if target_l == remaining_l:
                 raise CommandRefusedError(RefusalCode.TANK_FULL)
             duration *= EXTRA_HEAT_DEADLINE_FACTOR
-        # Saved first, so that heating also ends if the bridge stops right after the write.
-        self.state_file.state.extra_heating = ExtraHeating(
-            requested_at=self.now, target_l=target_l, deadline=self.now + duration
-        )
-        self.state_file.save_changes()
-        self.writer.write_operation(Epc.HEATING_SETTING, HeatingSetting.MANUAL_HEATING)
+        deadline = self.now + duration
+        request = ExtraHeating(requested_at=self.now, target_l=target_l, deadline=deadline)
+        with self.state_file.record_request("extra_heating", request):
+            self.writer.write_operation(Epc.HEATING_SETTING, HeatingSetting.MANUAL_HEATING)
 
     def _stop_for_away(self, params: commands.AwayStopParams) -> None:
         state = self.state_file.state
         resume_date = quantities.calculate_resume_date(params.start, params.end)
         first_date = max(params.start, state.convert_to_local(self.now).date())
         self.writer.write_setting(Epc.STOP_DAYS, (resume_date - first_date).days)
-        state.away_stop = AwayStop(requested_at=self.now, resume_date=resume_date)
-        self.state_file.save_changes()
-        self.writer.write_operation(Epc.HEATING_SETTING, HeatingSetting.MANUAL_STOP)
+        self._check_not_expired()
+        request = AwayStop(requested_at=self.now, resume_date=resume_date)
+        with self.state_file.record_request("away_stop", request):
+            self.writer.write_operation(Epc.HEATING_SETTING, HeatingSetting.MANUAL_STOP)
 
     def _set_schedule(self, params: commands.SetScheduleParams) -> None:
         if params.heating_mode is not None:

@@ -1,6 +1,6 @@
 """Ends extra heating, an away stop and a solar shift, for which the standard has no end time."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from hotwell_adapter.echonet.properties import (
     Epc,
@@ -11,11 +11,8 @@ from hotwell_adapter.echonet.properties import (
     decode_switch,
 )
 from hotwell_adapter.echonet.readings import decode_tank_remaining_l, find_applied_shift
-from hotwell_adapter.echonet.state import DriverState, ExtraHeating
+from hotwell_adapter.echonet.state import START_TIMEOUT, DriverState, ExtraHeating
 from hotwell_adapter.echonet.writer import PropertyWriter
-
-# The time that a heater may take to show a heating setting and to start its compressor.
-START_TIMEOUT = timedelta(minutes=5)
 
 
 def end_expired_requests(
@@ -47,6 +44,10 @@ def _is_setting_expired(
     setting: int, values: PropertyValues, state: DriverState, now: datetime
 ) -> bool:
     if setting == HeatingSetting.MANUAL_HEATING and state.extra_heating is not None:
+        # `setting` can lag behind a newer stop, which a return to automatic would cancel.
+        away = state.away_stop
+        if away is not None and away.requested_at >= state.extra_heating.requested_at:
+            return False
         return _is_extra_heating_complete(state.extra_heating, values, now)
     if setting == HeatingSetting.MANUAL_STOP and state.away_stop is not None:
         return state.convert_to_local(now).date() >= state.away_stop.resume_date

@@ -60,10 +60,10 @@ def build_status(maps: PropertyMaps, values: PropertyValues, state: DriverState)
         heating_state=_decode_heating_state(values, state),
         heating_mode=_decode_heating_mode(values, state),
         solar_shift=find_applied_shift(values, state),
-        bath_state=_decode_bath_state(values),
+        bath_state=decode_bath_state(values),
         bath_temp_c=decode_number(values, Epc.BATH_TEMP_SETTING_C),
         bath_level=decode_bath_level(level_epc, values) if level_epc else None,
-        error_code=_decode_error_code(values),
+        error_code=decode_error_code(values),
     )
 
 
@@ -104,7 +104,7 @@ def _decode_heating_mode(values: PropertyValues, state: DriverState) -> HeatingM
     return next((mode for mode in candidates if mode and TANK_MODES[mode] == tank_mode), None)
 
 
-def _decode_bath_state(values: PropertyValues) -> BathState | None:
+def decode_bath_state(values: PropertyValues) -> BathState | None:
     """A running bath has precedence over a fault, so that it can still be stopped."""
     bath_state = _BATH_STATES.get(decode_number(values, Epc.BATH_OPERATION))
     if bath_state is not BathState.FILLING and decode_switch(values, Epc.BATH_REHEAT):
@@ -114,7 +114,7 @@ def _decode_bath_state(values: PropertyValues) -> BathState | None:
     return bath_state
 
 
-def _decode_error_code(values: PropertyValues) -> str | None:
+def decode_error_code(values: PropertyValues) -> str | None:
     if not decode_switch(values, Epc.HAS_FAULT):
         alarms = decode_number(values, Epc.ALARMS) or 0
         return next((code for mask, code in _ALARM_CODES.items() if alarms & mask), None)

@@ -2,6 +2,8 @@
 
 import logging
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import date, datetime, time, timedelta
 from pathlib import Path
 from uuid import UUID
@@ -10,7 +12,11 @@ from zoneinfo import ZoneInfo
 from pydantic import AwareDatetime, BaseModel, ValidationError
 
 from hotwell_adapter.commands import SolarShift
+from hotwell_adapter.driver import CommandRefusedError
 from hotwell_adapter.quantities import HeatingMode
+
+# The time that a heater may take to show a request and to start or stop its pump or compressor.
+START_TIMEOUT = timedelta(minutes=5)
 
 logger = logging.getLogger(__name__)
 
@@ -75,6 +81,22 @@ class StateFile:
             os.fsync(file.fileno())
         temporary_path.replace(self._path)
         self._saved_json = state_json
+
+    @contextmanager
+    def record_request(self, name: str, request: BaseModel) -> Iterator[None]:
+        """Save `request` as the field `name` before its write, so that a restart cannot lose it.
+
+        A refusal restores the previous request. An unanswered write may have been applied.
+        """
+        previous_request = getattr(self.state, name)
+        setattr(self.state, name, request)
+        self.save_changes()
+        try:
+            yield
+        except CommandRefusedError:
+            setattr(self.state, name, previous_request)
+            self.save_changes()
+            raise
 
     def _load_state(self) -> DriverState:
         try:

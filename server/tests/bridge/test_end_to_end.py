@@ -130,3 +130,13 @@ def test_heater_that_stops_answering_goes_offline(linked_household, device):
     wait_until(lambda: not get_reading(linked_household, "online"), timeout_seconds=60)
     result = linked_household.request("GET", f"commands/{command['id']}")
     assert (result["state"], result["failReason"]) == ("failed", "heaterNotResponding")
+
+
+def test_bridge_keeps_running_after_a_failed_poll(linked_household, bridge, device):
+    # A directory at the temporary file's path makes every write of the state file fail.
+    temporary_path = StateDirectory(bridge.state_path).driver_state_path.with_suffix(".tmp")
+    temporary_path.mkdir()
+    device.announce_values(b0="43")
+    wait_until(lambda: "IsADirectoryError" in bridge.log_path.read_text())
+    temporary_path.rmdir()
+    wait_until(lambda: get_reading(linked_household, "heatingState") == "stoppedAway")

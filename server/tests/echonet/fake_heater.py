@@ -116,6 +116,7 @@ class FakeHeater:
 class DriverHarness:
     def __init__(self, heater, state_path):
         self.now = datetime(2027, 3, 1, 18, tzinfo=TOKYO)
+        self.command_lifetime = timedelta(seconds=60)
         self.state_path = state_path
         self._heater = heater
         self._reports = {}
@@ -136,12 +137,20 @@ class DriverHarness:
         self.now += timedelta(**duration) or POLL_INTERVAL
         return self.read_status()
 
+    def delay_responses(self, seconds):
+        def delay_response(frame):
+            self.now += timedelta(seconds=seconds)
+            return frame
+
+        self._heater.change_response = delay_response
+
     def run_command(self, command_type, **params):
         """Return the refusal code, or None if the command was accepted."""
         self.read_status()
         self.command_id = uuid4()
+        expires_at = self.now + self.command_lifetime
         command = CommandMessage(
-            id=self.command_id, type=command_type, params=params, expires_at=self.now
+            id=self.command_id, type=command_type, params=params, expires_at=expires_at
         )
         try:
             self.driver.execute_command(command)

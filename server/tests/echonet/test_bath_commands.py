@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from hotwell_adapter.echonet.codec import Service
@@ -103,3 +105,48 @@ def test_stop_also_ends_reheating(heater, harness):
     assert harness.read_status().bath_state == "reheating"
     harness.run_command("stopBath")
     assert harness.read_status().bath_state == "off"
+
+
+def test_stop_ends_reheating_that_the_heater_does_not_show_yet(heater, harness):
+    heater.add_properties({0xE4: "42"})
+    heater.clamped_values[0xE4] = "42"
+    harness.run_command("reheatBath")
+    harness.run_command("stopBath")
+    assert heater.writes[-1] == (0xE4, "42")
+
+
+def test_stop_ends_reheating_when_the_bath_switch_is_refused(heater, harness):
+    heater.add_properties({0xE4: "41"})
+    heater.refused_epcs = {0xE3}
+    assert harness.run_command("stopBath") is None
+    assert harness.read_status().bath_state == "off"
+
+
+@pytest.mark.parametrize(
+    ("values", "epc"), [({0xEA: "41", 0xE4: "42"}, 0xE3), ({0xEA: "43", 0xE4: "41"}, 0xE4)]
+)
+def test_refusal_of_the_active_switch_refuses_the_stop(heater, harness, values, epc):
+    heater.add_properties(values)
+    heater.refused_epcs = {epc}
+    assert harness.run_command("stopBath") == "refused"
+
+
+@pytest.mark.parametrize("alarms", ["02000000", "04000000"], ids=["leak", "frozen"])
+def test_alarm_refuses_the_fill(heater, harness, alarms):
+    heater.add_properties({0xC2: alarms}, is_settable=False)
+    assert harness.run_command("fillBath", **HEATER_SETTINGS) == "heaterFault"
+    assert heater.writes == []
+
+
+def test_fill_does_not_start_after_its_deadline(heater, harness):
+    heater.add_properties({0xD3: "28"})
+    harness.read_status()
+    harness.command_lifetime = timedelta(seconds=6)
+    harness.delay_responses(seconds=4)
+    assert harness.run_command("fillBath", tempC=41, level=None) == "heaterNotResponding"
+    assert heater.values[0xE3] == "42"
+
+
+def test_fill_starts_when_the_local_clock_is_ahead(harness):
+    harness.command_lifetime = timedelta(minutes=-10)
+    assert harness.run_command("fillBath", **HEATER_SETTINGS) is None

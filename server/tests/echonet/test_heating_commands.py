@@ -53,6 +53,45 @@ def test_refused_end_of_extra_heating_is_repeated(heater, harness):
     assert heater.writes == [(0xB0, "42"), (0xB0, "41"), (0xB0, "41")]
 
 
+def test_refused_extra_heating_keeps_the_earlier_amount(heater, harness):
+    start_extra_heating(heater, harness, amount="small")
+    heater.refused_epcs = {0xB0}
+    assert harness.run_command("extraHeat", amount="large") == "refused"
+    heater.refused_epcs = set()
+    heater.values[0xE1] = f"{250:04x}"
+    harness.restart_driver()
+    harness.advance_clock()
+    assert heater.values[0xB0] == "41"
+
+
+def stop_with_a_lagging_setting(heater, harness):
+    start_extra_heating(heater, harness)
+    harness.advance_clock(minutes=10)
+    heater.clamped_values[0xB0] = "42"
+    harness.run_command("awayStop", **AWAY)
+    heater.announce_value(0xB2, "42")
+
+
+def test_end_of_extra_heating_does_not_cancel_a_newer_away_stop(heater, harness):
+    stop_with_a_lagging_setting(heater, harness)
+    harness.read_status()
+    assert heater.writes[-1] == (0xB0, "43")
+
+
+def test_extra_heating_ends_if_the_newer_away_stop_never_applies(heater, harness):
+    stop_with_a_lagging_setting(heater, harness)
+    harness.advance_clock(minutes=6)
+    assert heater.writes[-1] == (0xB0, "41")
+
+
+def test_away_stop_does_not_start_after_its_deadline(heater, harness):
+    harness.read_status()
+    harness.command_lifetime = timedelta(seconds=6)
+    harness.delay_responses(seconds=4)
+    assert harness.run_command("awayStop", **AWAY) == "heaterNotResponding"
+    assert heater.values[0xB0] == "41"
+
+
 def test_full_tank_refuses_extra_heating(heater, harness):
     heater.add_properties({0xE2: "00c8"}, is_settable=False)
     assert harness.run_command("extraHeat", amount="small") == "tankFull"

@@ -96,6 +96,14 @@ def test_announcement_updates_the_status_between_polls(heater, harness):
     assert len(heater.received_frames) == request_count
 
 
+def test_announced_fault_is_reported_with_its_current_code(heater, harness):
+    heater.values[0x86] = "0300000b" + b"U22".hex()
+    harness.read_status()
+    heater.values[0x86] = "0300000b" + b"H54".hex()
+    heater.announce_value(0x88, "41")
+    assert harness.read_status().error_code == "H54"
+
+
 def test_confirmed_announcement_gets_its_response(heater, harness):
     harness.read_status()
     heater.announce_value(0xEA, "41", Service.CONFIRMED_ANNOUNCEMENT)

@@ -87,6 +87,21 @@ def test_remote_bath_keeps_its_command_across_a_restart(heater, harness):
     assert {draw.command_id for draw in harness.list_reports()} == {harness.command_id}
 
 
+def test_remote_bath_that_starts_late_keeps_its_command(heater, harness):
+    harness.run_command("fillBath", tempC=None, level=None)
+    harness.advance_clock(minutes=2)
+    heater.announce_value(0xEA, "41")
+    harness.read_status()
+    assert [draw.command_id for draw in harness.list_reports()] == [harness.command_id]
+
+
+def test_tap_after_a_refused_fill_is_a_draw(heater, harness):
+    heater.refused_epcs = {0xE3}
+    harness.run_command("fillBath", tempC=None, level=None)
+    announce_short_draw(heater, harness)
+    assert list_draws(harness) == [("tap", 0)]
+
+
 def test_later_bath_from_the_wall_panel_has_no_command(heater, harness):
     start_remote_bath(heater, harness)
     heater.announce_value(0xEA, "42")
