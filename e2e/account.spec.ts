@@ -27,6 +27,29 @@ test("acceptance check 1: signing up and linking an adapter shows the named heat
   await expect(phone.page.getByRole("img", { name: /^Hot water: \d+%/ })).toBeVisible();
 });
 
+test("linking finishes on a retry after its response was lost", async ({ phone, page, server }) => {
+  const adapterId = await server.createAdapter();
+  await phone.openSignedIn(await server.signUp());
+  await phone.tap("Link a heater");
+  await phone.tap("I've pressed it");
+  await phone.tap("It's connected");
+  await phone.getField("Or type the adapter ID").fill(adapterId);
+  await phone.tap("Continue");
+  await phone.getField("Heater name").fill("Cedar Lane");
+  await phone.tap("Continue");
+  let isResponseDropped = false;
+  await page.route(`${server.url}/heaters`, async (route) => {
+    if (isResponseDropped || route.request().method() !== "POST") return route.continue();
+    isResponseDropped = true;
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.tap("Skip and finish");
+  await phone.getText("Couldn't reach Hotwell").waitFor();
+  await phone.tap("Skip and finish");
+  await expect(page.getByRole("heading", { name: "Cedar Lane" })).toBeVisible();
+});
+
 test("a mailed code resets the password and signs in", async ({ phone, server, household }) => {
   const { email } = household.session.user;
   await phone.open();
