@@ -63,19 +63,19 @@ class FakeForecastSource:
         return {} if forecast.is_failing else dict.fromkeys(cells, forecast.create_day_forecast())
 
 
-def _get_source() -> FakeForecastSource:
+def get_fake_source() -> FakeForecastSource:
     return cast(FakeForecastSource, get_services().forecast_source)
 
 
 @blueprint.get("/forecast")
 @blueprint.output(FakeForecast)
 def get_forecast() -> FakeForecast:
-    return _get_source().forecast
+    return get_fake_source().forecast
 
 
 @blueprint.put("/forecast")
 @blueprint.input(FakeForecast, arg_name="body")
 @blueprint.output(FakeForecast)
 def set_forecast(body: FakeForecast) -> FakeForecast:
-    _get_source().forecast = body
+    get_fake_source().forecast = body
     return body

@@ -2,16 +2,17 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from uuid import UUID
 
 from hotwell.adapters.models import HeaterStatus
-from hotwell.away.queries import list_away_dates
+from hotwell.away.queries import group_away_dates
 from hotwell.heaters.models import Heater
 from hotwell.services import get_services
 from hotwell.sockets import publish_resource_change
 from hotwell.solar import planner, planning_time, plans
 from hotwell.solar.forecast import DayForecast
 from hotwell.solar.home_profile import UsageHistory, estimate_home_profile
-from hotwell.solar.models import ForecastCheck, SolarPlan
+from hotwell.solar.models import ForecastCheck, SolarPlan, StormReserve
 from hotwell.solar.planner import PlanOutcome
 from hotwell.solar.schemas import PLAN_RESOURCE, STORM_RESOURCE
 from hotwell.solar.storm_reserve import end_reserve, start_reserve
@@ -25,6 +26,7 @@ class PlanningInput:
     check: ForecastCheck
     plan: SolarPlan
     """Unsaved and empty if the heater has had none."""
+    reserve: StormReserve | None
     history: UsageHistory
     is_paused: bool
 
@@ -39,12 +41,12 @@ def finish_check(home: PlanningInput, forecast: DayForecast | None, now: datetim
     _store_forecast(check, forecast, planning_time.get_tomorrow(now, heater.zone))
     forecast = check.forecast
     if home.is_paused:
-        end_reserve(heater, now)
+        end_reserve(home.reserve, now)
     elif forecast is None:
         retry_at = planning_time.find_fetch_retry_time(now, heater.zone)
         check.next_check_at = retry_at or check.next_check_at
     elif _needs_reserve(heater, forecast):
-        start_reserve(heater, now)
+        start_reserve(heater, home.reserve, now)
     if heater.has_solar:
         _plan_solar_heating(home, forecast, now)
 
@@ -77,12 +79,16 @@ def _plan_solar_heating(home: PlanningInput, forecast: DayForecast | None, now: 
         plans.save_plan(plan, heater.zone, outcome, now, minutes, start_hour)
 
 
-def is_planning_paused(heater: Heater, status: HeaterStatus, now: datetime) -> bool:
+def find_paused_heater_ids(statuses: dict[Heater, HeaterStatus], tomorrow: date) -> set[UUID]:
     """Planning resumes on the evening of the return date, when heating has resumed."""
-    tomorrow = planning_time.get_tomorrow(now, heater.zone)
-    is_stopped = status.heating_state is HeatingState.STOPPED_AWAY
-    first = tomorrow - timedelta(days=1) if is_stopped else tomorrow
-    return bool(list_away_dates(heater, first, tomorrow))
+    today = tomorrow - timedelta(days=1)
+    away_dates = group_away_dates(statuses, today, tomorrow)
+    return {
+        heater.id
+        for heater, status in statuses.items()
+        if tomorrow in away_dates[heater.id]
+        or (today in away_dates[heater.id] and status.heating_state is HeatingState.STOPPED_AWAY)
+    }
 
 
 def publish_forecast_change(heater: Heater) -> None:

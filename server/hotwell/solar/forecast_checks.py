@@ -15,10 +15,10 @@ from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.local_time import get_local_date
 from hotwell.services import get_services
-from hotwell.solar.evening_planning import PlanningInput, finish_check, is_planning_paused
+from hotwell.solar.evening_planning import PlanningInput, find_paused_heater_ids, finish_check
 from hotwell.solar.forecast import Cell, DayForecast
 from hotwell.solar.home_profile import load_usage_histories
-from hotwell.solar.models import ForecastCheck, SolarPlan
+from hotwell.solar.models import ForecastCheck, SolarPlan, StormReserve
 from hotwell.solar.planning_time import get_tomorrow, is_planning_time
 
 logger = logging.getLogger(__name__)
@@ -106,21 +106,26 @@ def _lock_planning_inputs(
     )
     db.session.execute(statuses.order_by(HeaterStatus.adapter_id).with_for_update(of=HeaterStatus))
     rows = db.session.execute(
-        statuses.add_columns(Heater, ForecastCheck, SolarPlan)
+        statuses.add_columns(Heater, ForecastCheck, SolarPlan, StormReserve)
         .join(ForecastCheck, ForecastCheck.heater_id == Heater.id)
         .outerjoin(SolarPlan, SolarPlan.heater_id == Heater.id)
+        .outerjoin(StormReserve, StormReserve.heater_id == Heater.id)
         .where(ForecastCheck.next_check_at == now + CLAIM_DURATION)
         .execution_options(populate_existing=True)
     ).all()
     histories = load_usage_histories(heater_ids, get_local_date(now, zone))
+    paused_heater_ids = find_paused_heater_ids(
+        {row.Heater: row.HeaterStatus for row in rows}, get_tomorrow(now, zone)
+    )
     return [
         PlanningInput(
             heater=heater,
             status=status,
             check=check,
             plan=plan or SolarPlan(heater_id=heater.id),
+            reserve=reserve,
             history=histories.get(heater.id, []),
-            is_paused=is_planning_paused(heater, status, now),
+            is_paused=heater.id in paused_heater_ids,
         )
-        for status, heater, check, plan in rows
+        for status, heater, check, plan, reserve in rows
     ]

@@ -8,13 +8,13 @@ from sqlalchemy import select
 from hotwell.adapters.models import HeaterStatus
 from hotwell.commands.batch import CommandBatch
 from hotwell.commands.due_work import LockedHeaters, process_due_batches
-from hotwell.commands.lifecycle import list_open_commands
 from hotwell.commands.models import Command, CommandOrigin, CommandState
 from hotwell.database import db
 from hotwell.errors import ConflictError
 from hotwell.heaters.models import Heater
 from hotwell.sockets import publish_resource_change
 from hotwell.solar.models import SolarPlan
+from hotwell.solar.open_commands import find_heater_ids_with_open_command
 from hotwell.solar.planner import PlanOutcome
 from hotwell.solar.planning_time import RETRY_INTERVAL, get_night_end
 from hotwell.solar.plans import find_plan
@@ -37,20 +37,22 @@ def _deliver_batch(heaters: LockedHeaters, now: datetime) -> None:
         .execution_options(populate_existing=True)
     ).all()
     batch = CommandBatch(heaters, CommandOrigin.SOLAR)
+    busy_heater_ids = find_heater_ids_with_open_command(heaters, CommandOrigin.SOLAR)
     for plan in due_plans:
         heater = heaters_by_id[plan.heater_id]
-        _add_delivery(batch, heater, heaters[heater], plan, now)
+        is_exhausted = plan.delivery_attempt_count >= MAX_DELIVERY_ATTEMPTS
+        has_open_command = heater.id in busy_heater_ids
+        if is_exhausted or not _is_delivery_useful(
+            heater, heaters[heater], plan, has_open_command, now
+        ):
+            plan.next_delivery_at = None
+            publish_resource_change(heater.id, PLAN_RESOURCE)
+        else:
+            _add_delivery(batch, heater, plan, now)
     batch.send_commands()
 
 
-def _add_delivery(
-    batch: CommandBatch, heater: Heater, status: HeaterStatus, plan: SolarPlan, now: datetime
-) -> None:
-    is_exhausted = plan.delivery_attempt_count >= MAX_DELIVERY_ATTEMPTS
-    if is_exhausted or not _is_delivery_useful(heater, status, plan, now):
-        plan.next_delivery_at = None
-        publish_resource_change(heater.id, PLAN_RESOURCE)
-        return
+def _add_delivery(batch: CommandBatch, heater: Heater, plan: SolarPlan, now: datetime) -> None:
     params = SetScheduleParams(solar_shift=plan.shift)
     with suppress(ConflictError):
         batch.add_command(heater, CommandType.SET_SCHEDULE, params)
@@ -59,12 +61,12 @@ def _add_delivery(
 
 
 def _is_delivery_useful(
-    heater: Heater, status: HeaterStatus, plan: SolarPlan, now: datetime
+    heater: Heater, status: HeaterStatus, plan: SolarPlan, has_open_command: bool, now: datetime
 ) -> bool:
     if plan.planned_shift_minutes > 0:
         return now < get_night_end(plan.date, heater.zone)
     # A shift of 0 minutes clears the one that the heater holds, or is about to hold.
-    if any(command.origin is CommandOrigin.SOLAR for command in list_open_commands(heater)):
+    if has_open_command:
         return True
     if status.solar_shift is None:
         return False

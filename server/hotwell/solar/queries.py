@@ -8,8 +8,9 @@ from hotwell.heaters.models import Heater
 from hotwell.local_time import get_local_date
 from hotwell.services import get_services
 from hotwell.solar import planner
-from hotwell.solar.evening_planning import is_planning_paused
+from hotwell.solar.evening_planning import find_paused_heater_ids
 from hotwell.solar.models import ForecastCheck, StormReserve
+from hotwell.solar.planning_time import get_tomorrow
 from hotwell.solar.plans import find_plan
 from hotwell.solar.schemas import (
     ForecastCheckState,
@@ -64,9 +65,10 @@ def _describe_check(
     heater: Heater, check: ForecastCheck | None, now: datetime
 ) -> ForecastCheckState:
     status = db.session.get_one(HeaterStatus, heater.adapter_id)
+    paused_heater_ids = find_paused_heater_ids({heater: status}, get_tomorrow(now, heater.zone))
     return ForecastCheckState(
         is_forecast_configured=get_services().forecast_source.is_configured,
-        is_paused_for_away=is_planning_paused(heater, status, now),
+        is_paused_for_away=heater.id in paused_heater_ids,
         next_check_at=check.next_check_at if check else None,
     )
 

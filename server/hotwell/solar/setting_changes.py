@@ -11,7 +11,7 @@ from hotwell.solar.evening_planning import publish_forecast_change
 from hotwell.solar.models import ForecastCheck
 from hotwell.solar.planning_time import find_next_planning_time, is_planning_time
 from hotwell.solar.plans import cancel_plan
-from hotwell.solar.storm_reserve import end_reserve
+from hotwell.solar.storm_reserve import end_reserve, find_reserve
 from hotwell_adapter.reports import Capability
 
 _PLANNING_INPUT_NAMES = {
@@ -35,7 +35,7 @@ def apply_heater_update(heater: Heater, changed_names: set[str]) -> None:
     if is_solar_turned_off or (heater.has_solar and heater.home_lat is None):
         cancel_plan(heater, get_now())
     if not heater.is_storm_reserve_enabled:
-        end_reserve(heater, get_now())
+        end_reserve(find_reserve(heater), get_now())
     schedule_forecast_check(heater)
 
 

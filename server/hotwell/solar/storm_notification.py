@@ -1,6 +1,6 @@
 from hotwell.heaters.models import Heater
 from hotwell.localization import Language, LocalizedText
-from hotwell.notifications.service import Notification, NotificationKind, notify_household
+from hotwell.notifications.service import Notification, NotificationKind
 
 _TITLE = LocalizedText(en="Storm reserve: filling the tank", ja="荒天に備えて満タンにします")
 _BODY = LocalizedText(
@@ -9,10 +9,8 @@ _BODY = LocalizedText(
 )
 
 
-def notify_storm_reserve(heater: Heater) -> None:
+def create_storm_notification(heater: Heater) -> Notification:
     def compose_text(language: Language) -> tuple[str, str]:
         return _TITLE.format_in(language), _BODY.format_in(language, heater=heater.name)
 
-    notify_household(
-        Notification(NotificationKind.STORM_RESERVE, heater, "Automation", compose_text)
-    )
+    return Notification(NotificationKind.STORM_RESERVE, heater, "Automation", compose_text)

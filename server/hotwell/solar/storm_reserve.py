@@ -8,20 +8,23 @@ from contextlib import suppress
 from datetime import datetime, timedelta
 from math import ceil
 
+from sqlalchemy import select
+
 from hotwell.adapters.models import HeaterStatus
-from hotwell.commands.due_work import process_due_heaters
-from hotwell.commands.lifecycle import list_open_commands
+from hotwell.commands.batch import CommandBatch
+from hotwell.commands.due_work import LockedHeaters, process_due_batches
 from hotwell.commands.models import Command, CommandOrigin, CommandState, FailReason
-from hotwell.commands.service import send_command
 from hotwell.database import db
 from hotwell.errors import ConflictError
 from hotwell.heaters.models import Heater
 from hotwell.local_time import convert_to_instant, get_local_date
+from hotwell.notifications.service import notify_household, notify_households
 from hotwell.sockets import publish_resource_change
 from hotwell.solar.models import StormReserve
+from hotwell.solar.open_commands import find_heater_ids_with_open_command
 from hotwell.solar.planning_time import RETRY_INTERVAL, get_night_end, get_tomorrow
 from hotwell.solar.schemas import STORM_RESOURCE
-from hotwell.solar.storm_notification import notify_storm_reserve
+from hotwell.solar.storm_notification import create_storm_notification
 from hotwell_adapter import quantities
 from hotwell_adapter.commands import CommandParams, CommandType, ExtraHeatParams, SetScheduleParams
 from hotwell_adapter.quantities import ExtraHeatAmount, HeatingMode
@@ -35,10 +38,10 @@ def find_reserve(heater: Heater) -> StormReserve | None:
     return db.session.get(StormReserve, heater.id)
 
 
-def start_reserve(heater: Heater, now: datetime) -> None:
+def start_reserve(heater: Heater, reserve: StormReserve | None, now: datetime) -> None:
     """An earlier reserve's `previous_mode` is kept, because it may not be restored yet."""
     ends_at = get_night_end(get_tomorrow(now, heater.zone), heater.zone)
-    reserve = find_reserve(heater) or StormReserve(heater_id=heater.id)
+    reserve = reserve or StormReserve(heater_id=heater.id)
     if reserve.ends_at == ends_at:
         return
     capacity_l = heater.tank_capacity_l or quantities.REFERENCE_CAPACITY_L
@@ -51,56 +54,80 @@ def start_reserve(heater: Heater, now: datetime) -> None:
     db.session.add(reserve)
 
 
-def end_reserve(heater: Heater, now: datetime) -> None:
-    if (reserve := find_reserve(heater)) is not None and reserve.ends_at > now:
+def end_reserve(reserve: StormReserve | None, now: datetime) -> None:
+    if reserve is not None and reserve.ends_at > now:
         reserve.ends_at = reserve.next_action_at = now
 
 
 def advance_storm_reserves(now: datetime) -> None:
     due_ids = StormReserve.select_online_heater_ids().where(StormReserve.next_action_at <= now)
-    process_due_heaters(due_ids, _advance_reserve)
+    process_due_batches(due_ids, _advance_batch)
 
 
-def _advance_reserve(heater: Heater, status: HeaterStatus, now: datetime) -> None:
-    reserve = find_reserve(heater)
-    if reserve is None or reserve.next_action_at > now:
-        return
-    reserve.next_action_at = now + RETRY_INTERVAL
-    if any(command.origin is CommandOrigin.STORM for command in list_open_commands(heater)):
-        return
+def _advance_batch(heaters: LockedHeaters, now: datetime) -> None:
+    heaters_by_id = {heater.id: heater for heater in heaters}
+    due_reserves = db.session.scalars(
+        select(StormReserve)
+        .where(StormReserve.heater_id.in_(heaters_by_id), StormReserve.next_action_at <= now)
+        .execution_options(populate_existing=True)
+    ).all()
+    batch = CommandBatch(heaters, CommandOrigin.STORM)
+    busy_heater_ids = find_heater_ids_with_open_command(heaters, CommandOrigin.STORM)
+    notifications = []
+    for reserve in due_reserves:
+        reserve.next_action_at = now + RETRY_INTERVAL
+        if reserve.heater_id in busy_heater_ids:
+            continue
+        heater = heaters_by_id[reserve.heater_id]
+        was_applied = reserve.applied_at is not None
+        _advance_reserve(batch, heater, reserve, now)
+        if not was_applied and reserve.applied_at is not None:
+            notifications.append(create_storm_notification(heater))
+        publish_resource_change(heater.id, STORM_RESOURCE)
+    batch.send_commands()
+    notify_households(notifications)
+
+
+def _advance_reserve(
+    batch: CommandBatch, heater: Heater, reserve: StormReserve, now: datetime
+) -> None:
+    status = batch.heaters[heater]
     if now >= reserve.ends_at:
-        _restore_mode(heater, status, reserve)
+        _restore_mode(batch, heater, reserve)
+    elif status.heating_state is HeatingState.STOPPED_AWAY:
+        # No mode fills a stopped heater, so the reserve stays unconfirmed until heating resumes.
+        return
     elif heater.has_capability(Capability.SET_HEATING_MODE) and status.heating_mode is not None:
-        _fill_by_mode(heater, status, reserve, now)
+        _fill_by_mode(batch, heater, reserve, now)
     else:
-        _fill_by_extra_heating(heater, status, reserve, now)
-    publish_resource_change(heater.id, STORM_RESOURCE)
+        _fill_by_extra_heating(batch, heater, reserve, now)
 
 
 def _fill_by_mode(
-    heater: Heater, status: HeaterStatus, reserve: StormReserve, now: datetime
+    batch: CommandBatch, heater: Heater, reserve: StormReserve, now: datetime
 ) -> None:
-    if status.heating_mode is HeatingMode.MAX:
-        _record_applied(heater, reserve, now)
-    if reserve.applied_at is not None:
-        reserve.next_action_at = reserve.ends_at
+    mode = batch.heaters[heater].heating_mode
+    if mode is HeatingMode.MAX or reserve.applied_at is not None:
+        _finish_filling(reserve, now)
         return
-    reserve.previous_mode = status.heating_mode
-    _try_command(heater, CommandType.SET_SCHEDULE, SetScheduleParams(heating_mode=HeatingMode.MAX))
+    reserve.previous_mode = mode
+    params = SetScheduleParams(heating_mode=HeatingMode.MAX)
+    _try_command(batch, heater, CommandType.SET_SCHEDULE, params)
 
 
 def _fill_by_extra_heating(
-    heater: Heater, status: HeaterStatus, reserve: StormReserve, now: datetime
+    batch: CommandBatch, heater: Heater, reserve: StormReserve, now: datetime
 ) -> None:
-    eve = get_local_date(reserve.ends_at, heater.zone) - timedelta(days=1)
-    night_start = convert_to_instant(eve, quantities.NIGHT_HEATING_START, heater.zone)
+    status = batch.heaters[heater]
+    previous_date = get_local_date(reserve.ends_at, heater.zone) - timedelta(days=1)
+    night_start = convert_to_instant(previous_date, quantities.NIGHT_HEATING_START, heater.zone)
     if now < night_start:
         reserve.next_action_at = night_start
     elif reserve.remaining_extra_heat_count <= 0 or _is_tank_full(heater, status):
-        _record_applied(heater, reserve, now)
-        reserve.next_action_at = reserve.ends_at
+        _finish_filling(reserve, now)
     elif status.heating_state is not HeatingState.EXTRA:
-        _try_command(heater, CommandType.EXTRA_HEAT, ExtraHeatParams(amount=ExtraHeatAmount.LARGE))
+        params = ExtraHeatParams(amount=ExtraHeatAmount.LARGE)
+        _try_command(batch, heater, CommandType.EXTRA_HEAT, params)
 
 
 def _is_tank_full(heater: Heater, status: HeaterStatus) -> bool:
@@ -108,25 +135,28 @@ def _is_tank_full(heater: Heater, status: HeaterStatus) -> bool:
     return capacity_l is not None and (status.tank_remaining_l or 0) >= capacity_l * FULL_TANK_SHARE
 
 
-def _restore_mode(heater: Heater, status: HeaterStatus, reserve: StormReserve) -> None:
+def _finish_filling(reserve: StormReserve, now: datetime) -> None:
+    """No further command is needed before `ends_at`."""
+    reserve.applied_at = reserve.applied_at or now
+    reserve.next_action_at = reserve.ends_at
+
+
+def _restore_mode(batch: CommandBatch, heater: Heater, reserve: StormReserve) -> None:
     """Any reported mode but `max` is restored already, or is the household's own new choice."""
-    if reserve.previous_mode is None or status.heating_mode not in (HeatingMode.MAX, None):
+    mode = batch.heaters[heater].heating_mode
+    if reserve.previous_mode is None or mode not in (HeatingMode.MAX, None):
         db.session.delete(reserve)
-    elif status.heating_mode is HeatingMode.MAX:
+    elif mode is HeatingMode.MAX:
         params = SetScheduleParams(heating_mode=reserve.previous_mode)
-        _try_command(heater, CommandType.SET_SCHEDULE, params)
+        _try_command(batch, heater, CommandType.SET_SCHEDULE, params)
 
 
-def _try_command(heater: Heater, command_type: CommandType, params: CommandParams) -> None:
+def _try_command(
+    batch: CommandBatch, heater: Heater, command_type: CommandType, params: CommandParams
+) -> None:
     """A refused command is tried again at `next_action_at`."""
     with suppress(ConflictError):
-        send_command(heater, command_type, params, origin=CommandOrigin.STORM)
-
-
-def _record_applied(heater: Heater, reserve: StormReserve, now: datetime) -> None:
-    if reserve.applied_at is None:
-        reserve.applied_at = now
-        notify_storm_reserve(heater)
+        batch.add_command(heater, command_type, params)
 
 
 def record_command_outcome(command: Command) -> None:
@@ -145,5 +175,7 @@ def record_command_outcome(command: Command) -> None:
         reserve.previous_mode = None
     elif command.type is CommandType.EXTRA_HEAT:
         reserve.remaining_extra_heat_count -= 1
-        _record_applied(command.heater, reserve, command.updated_at)
+        if reserve.applied_at is None:
+            reserve.applied_at = command.updated_at
+            notify_household(create_storm_notification(command.heater))
     reserve.next_action_at = command.updated_at

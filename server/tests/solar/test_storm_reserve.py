@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from dev.simulator.profiles import LIMITED_DEVICE, REFERENCE_DEVICE
@@ -138,3 +140,16 @@ def test_heater_without_modes_is_filled_by_extra_heating_at_night(app, fakes):
         home.run_until(hour)
     assert home.simulator.tank.remaining_l == pytest.approx(460, rel=0.02)
     assert count_storm_pushes(fakes) == 1
+
+
+def test_heater_stopped_at_its_wall_panel_is_not_reported_as_filling(home, fakes):
+    home.simulator.tank.away_until = fakes.clock.now + timedelta(days=3)
+    home.run_until(18)
+    assert (home.get_reserve()["phase"], count_storm_pushes(fakes)) == ("pending", 0)
+
+
+def test_stopped_heater_is_filled_once_heating_resumes(home, fakes):
+    home.simulator.tank.away_until = fakes.clock.now + timedelta(hours=8)
+    home.run_until(18)
+    home.run_until(21)
+    assert home.get_reserve()["phase"] == "filling"
