@@ -4,16 +4,20 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, exists, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, case, exists, func, select
 
 from hotwell.adapters.models import HeaterStatus
 from hotwell.adapters.status import SILENCE_TIMEOUT
+from hotwell.commands.models import Command
 from hotwell.heaters.models import Heater, OfflinePeriod
 from hotwell.usage.models import Draw
 from hotwell.watch_over.models import WatchResult, WatchSetting
-from hotwell_adapter.reports import Capability
+from hotwell_adapter.commands import CommandType
+from hotwell_adapter.reports import BathState, Capability
 
 FIRST_WINDOW_DURATION = timedelta(hours=24)
+# The largest bath fills in 22 minutes.
+MAX_FILL_DURATION = timedelta(minutes=30)
 
 
 @dataclass(frozen=True)
@@ -30,7 +34,7 @@ class Evidence:
 
 
 def list_evidence_columns() -> list[Any]:
-    """Return the fields of `Evidence`, for a query that selects `WatchSetting` and `Heater`."""
+    """Return the fields of `Evidence`, for a query of `WatchSetting`, `Heater` and its status."""
     window_end = WatchSetting.next_check_at
     window_start = func.coalesce(WatchSetting.last_check_at, window_end - FIRST_WINDOW_DURATION)
     # A shorter outage is a reconnection, across which the adapter buffers its reports.
@@ -40,13 +44,31 @@ def list_evidence_columns() -> list[Any]:
         OfflinePeriod.ended_at > window_start,
         OfflinePeriod.ended_at - OfflinePeriod.started_at > SILENCE_TIMEOUT,
     )
-    return [
-        window_start,
-        window_end,
-        _select_last_draw(Draw.command_id.is_(None)),
+    last_use_at = func.greatest(
+        _select_last_draw(Draw.command_id.is_(None)), _select_fill_start(is_remote=False)
+    )
+    last_remote_bath_at = func.greatest(
         _select_last_draw(Draw.command_id.is_not(None), Draw.started_at > window_start),
-        has_offline_period,
-    ]
+        _select_fill_start(is_remote=True),
+    )
+    return [window_start, window_end, last_use_at, last_remote_bath_at, has_offline_period]
+
+
+def _select_fill_start(*, is_remote: bool) -> ColumnElement[datetime]:
+    """An adapter may report a bath's draw only after the fill; until then the status shows it."""
+    started_at = HeaterStatus.bath_state_since
+    has_command = exists().where(
+        Command.heater_id == Heater.id,
+        Command.type == CommandType.FILL_BATH,
+        Command.created_at.between(started_at - MAX_FILL_DURATION, started_at),
+    )
+    is_filling = and_(
+        HeaterStatus.bath_state == BathState.FILLING,
+        started_at.between(
+            WatchSetting.next_check_at - MAX_FILL_DURATION, WatchSetting.next_check_at
+        ),
+    )
+    return case((and_(is_filling, has_command if is_remote else ~has_command), started_at))
 
 
 def _select_last_draw(*conditions: ColumnElement[bool]) -> ScalarSelect[datetime]:

@@ -80,6 +80,38 @@ def test_remote_bath_with_a_tap_is_use(household, clock, watcher, run_jobs_at):
     assert run_jobs_at("2027-01-11 20:00")[0].title == "Hot water used"
 
 
+def start_filling(household, clock, started_at):
+    move_clock(clock, started_at)
+    household.adapter.report_status(bathState="filling")
+
+
+def test_wall_panel_bath_that_is_still_filling_is_use(household, clock, watcher, run_jobs_at):
+    start_filling(household, clock, "2027-01-11 19:55")
+    (push,) = run_jobs_at("2027-01-11 20:00")
+    assert (push.title, push.body) == ("Hot water used", "Maple Street: Last used at 19:55 today.")
+
+
+def test_remote_bath_that_is_still_filling_is_named(household, clock, watcher, run_jobs_at):
+    move_clock(clock, "2027-01-11 19:54:58")
+    household.adapter.accept_command(household.send_command().json["id"])
+    start_filling(household, clock, "2027-01-11 19:55")
+    assert run_jobs_at("2027-01-11 20:00")[0].title == "Hot water used: remote bath only"
+
+
+def test_bath_that_fills_across_a_check_counts_once(household, clock, watcher, run_jobs_at):
+    start_filling(household, clock, "2027-01-11 19:55")
+    run_jobs_at("2027-01-11 20:00")
+    move_clock(clock, "2027-01-11 20:10")
+    household.adapter.report_status(bathState="keepingWarm")
+    household.adapter.send("draw", create_draw("2027-01-11 19:55", kind="bath"))
+    assert run_jobs_at("2027-01-12 20:00")[0].title == "No hot water used today"
+
+
+def test_late_check_ignores_a_fill_that_began_after_it(household, clock, watcher, run_jobs_at):
+    start_filling(household, clock, "2027-01-11 20:15")
+    assert run_jobs_at("2027-01-11 20:16")[0].title == "No hot water used today"
+
+
 def test_heater_without_power_is_unknown_even_after_use(household, clock, watcher, run_jobs_at):
     send_draw(household, clock, "2027-01-11 13:00")
     household.adapter.report_status(isHeaterResponding=False)
