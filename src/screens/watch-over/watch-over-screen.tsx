@@ -47,7 +47,7 @@ function WatchForm({ setting }: { setting: WatchSetting }): ReactElement {
     async onSubmit(values) {
       await save.mutateAsync({ enabled: true, ...values });
       showToast(t(setting.enabled ? "common.saved" : "watchOver.turnedOn"));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const { time, recipients } = form.values;
