@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from datetime import date, timedelta
 
 from sqlalchemy import bindparam, select
@@ -20,24 +19,19 @@ _SELECT_BATH_DAYS = select(UsageDay).where(
 
 
 def list_history_days(heater: Heater, today: date) -> list[DailyUsage]:
-    """Return the complete days, oldest first: no gaps, away days or partial day of the link."""
+    """Return the complete days, oldest first: no outages, away days or day of the link."""
     first, last = _get_history_dates(heater, today)
     days = list_daily_usage(heater, first, last) if first <= last else []
-    return [day for day in days if day.hot_water_l is not None and not day.is_away]
+    return [day for day in days if day.is_fully_measured and not day.is_away]
 
 
 def query_daily_bath_l(heater: Heater, today: date) -> list[float]:
-    """Return `list_daily_bath_l` of the history days. A day with a bath is never a gap."""
+    """Return the mean tank litres of a bath, for each day at home that had one."""
     first, last = _get_history_dates(heater, today)
     parameters = {"heater_id": heater.id, "first": first, "last": last}
     days = db.session.scalars(_SELECT_BATH_DAYS, parameters).all()
     away_dates = list_away_dates(heater, first, last) if days else set()
-    return list_daily_bath_l(day for day in days if day.date not in away_dates)
-
-
-def list_daily_bath_l(days: Iterable[DailyUsage | UsageDay]) -> list[float]:
-    """Return the mean tank litres of a bath, for each day that had one."""
-    return [day.bath_l / day.bath_count for day in days if day.bath_count > 0]
+    return [day.bath_l / day.bath_count for day in days if day.date not in away_dates]
 
 
 def _get_history_dates(heater: Heater, today: date) -> tuple[date, date]:

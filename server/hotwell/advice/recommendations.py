@@ -8,7 +8,7 @@ from hotwell.advice.care_tips import select_care_tips
 from hotwell.advice.content import AdviceContent
 from hotwell.advice.estimates import Estimator
 from hotwell.advice.heating_mode import MIN_DAY_COUNT, advise_mode, select_recent_days
-from hotwell.advice.history import list_daily_bath_l, list_history_days
+from hotwell.advice.history import list_history_days, query_daily_bath_l
 from hotwell.advice.mode_content import ModeDescriber, describe_required_amount
 from hotwell.advice.region import get_season
 from hotwell.advice.saving_tips import SavingTipSelector
@@ -43,7 +43,7 @@ def list_recommendations(heater: Heater, language: Language) -> RecommendationLi
         ],
         history_day_count=len(days),
         required_day_count=MIN_DAY_COUNT,
-        usual_bath_l=calculate_usual_bath_l(list_daily_bath_l(days), status.bath_level),
+        usual_bath_l=calculate_usual_bath_l(query_daily_bath_l(heater, today), status.bath_level),
         tariff=tariff,
     )
 

@@ -10,14 +10,12 @@ from hotwell.local_time import get_local_date
 from hotwell.services import get_now
 from hotwell.usage.heating_runs import group_heating_runs_by_date
 from hotwell.usage.models import UsageDay
-from hotwell.usage.queries import DailyUsage, list_daily_usage, list_days_with_missing_hours
+from hotwell.usage.queries import DailyUsage, list_daily_usage, list_days_with_offline_hours
 from hotwell.usage.schemas import UsageDayResponse, UsageResponse
 
 MAX_RANGE_DAYS = 366
 USUAL_PERIOD_DAYS = 28
 MIN_USUAL_DAY_COUNT = 7
-# A router that is switched off overnight still leaves a day fit for comparison.
-MAX_MISSING_HOURS = 8
 
 
 class UsageErrorCode(ErrorCode):
@@ -45,14 +43,14 @@ def get_usage(heater: Heater, first: date, last: date) -> UsageResponse:
 
 
 def freeze_past_days(heater: Heater) -> None:
-    """Store each past day's hours without data, which another time zone would move."""
+    """Store each past day's hours without readings, which another time zone would move."""
     # In a zone further west, the link can fall on the previous date.
     first = get_local_date(heater.linked_at, heater.zone) - timedelta(days=1)
     yesterday = get_local_date(get_now(), heater.zone) - timedelta(days=1)
     if first >= yesterday:
         return
-    for day, missing_hours in list_days_with_missing_hours(heater, first, yesterday):
-        day.missing_hours = missing_hours
+    for day, offline_hours in list_days_with_offline_hours(heater, first, yesterday):
+        day.missing_hours = offline_hours
         db.session.add(day)
 
 
@@ -71,11 +69,8 @@ def _check_range(first: date, last: date) -> None:
 
 def _average_complete_days(days: list[DailyUsage], today: date, min_day_count: int) -> int | None:
     litres = [
-        day.hot_water_l
+        sum(day.hourly_litres)
         for day in days
-        if day.hot_water_l is not None
-        and day.date < today
-        and not day.is_away
-        and len(day.missing_hours) <= MAX_MISSING_HOURS
+        if day.date < today and day.is_fully_measured and not day.is_away
     ]
     return round(mean(litres)) if len(litres) >= min_day_count else None

@@ -82,6 +82,14 @@ def test_gaps_are_left_out(household, record_days):
     assert get_advice(household)["items"][0]["evidence"]["averageL"] == 200
 
 
+def test_day_that_is_mostly_a_power_cut_is_left_out(household, clock, record_days):
+    record_days(household, create_days(*[200] * 7))
+    household.adapter.report_status(isHeaterResponding=False)
+    clock.advance(days=1)
+    household.adapter.report_status(isHeaterResponding=True)
+    assert get_advice(household)["items"][0]["evidence"]["averageL"] == 200
+
+
 def test_heater_without_modes_gets_litres_for_the_wall_panel(app, record_days):
     household = create_household(app, LIMITED_DEVICE)
     record_days(household, create_days(*[200] * 7))
