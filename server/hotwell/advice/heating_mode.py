@@ -25,6 +25,7 @@ class ModeCoverage:
     usable_l: float
     """`target_l` less the day's standing loss: the most that a covered day can use."""
     covered_day_count: int
+    is_often_short: bool
 
 
 @dataclass(frozen=True)
@@ -47,8 +48,7 @@ def advise_mode(daily_l: Mapping[date, float], today: date, capacity_l: int) -> 
     mode = find_lowest_mode(add_margin(average_l), capacity_l)
     recommended = _measure_coverage(mode, recent_days, capacity_l)
     safer = None
-    missed_day_count = len(recent_days) - recommended.covered_day_count
-    if missed_day_count >= SAFER_MODE_MISSED_DAY_COUNT and mode is not HeatingMode.MAX:
+    if recommended.is_often_short and mode is not HeatingMode.MAX:
         percentile_l = calculate_percentile(daily_l.values(), SAFER_MODE_PERCENTILE)
         # A day on which the tank ran out is recorded at what the tank held, not at what was
         # needed, so the percentile alone can return the mode that missed.
@@ -87,4 +87,6 @@ def select_recent_days(daily_l: Mapping[date, float], today: date) -> dict[date,
 def _measure_coverage(mode: HeatingMode, days: dict[date, float], capacity_l: int) -> ModeCoverage:
     target_l = calculate_mode_target_l(mode, capacity_l)
     usable_l = target_l * USABLE_RATIO
-    return ModeCoverage(mode, target_l, usable_l, sum(used <= usable_l for used in days.values()))
+    covered_day_count = sum(used_l <= usable_l for used_l in days.values())
+    is_often_short = len(days) - covered_day_count >= SAFER_MODE_MISSED_DAY_COUNT
+    return ModeCoverage(mode, target_l, usable_l, covered_day_count, is_often_short)

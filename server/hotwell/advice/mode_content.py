@@ -20,6 +20,9 @@ _ENOUGH_TITLE = LocalizedText("{mode} is enough for your home", "ご家庭には
 _SUITABLE_TITLE = LocalizedText("{mode} suits your home", "ご家庭には「{mode}」が合っています")
 _BEST_TITLE = LocalizedText("You're already on the best setting", "今の設定がぴったりです")
 _PARTIAL_TITLE = LocalizedText("{mode} fits an average day", "平均的な日は「{mode}」で足ります")
+_CLOSEST_TITLE = LocalizedText(
+    "{mode} comes closest to your use", "使用量にいちばん近いのは「{mode}」です"
+)
 _SAFER_TITLE = LocalizedText("{mode} is the safer choice", "安心なのは「{mode}」です")
 _AVERAGE = LocalizedText(
     "You use about {average_l} L a day. ", "1日に使うお湯は約{average_l} Lです。"
@@ -109,6 +112,8 @@ class ModeDescriber:
             return _PARTIAL_TITLE
         if mode is self.current_mode:
             return _BEST_TITLE
+        if self.advice.recommended.is_often_short:
+            return _CLOSEST_TITLE
         is_lower = self.current_mode and modes.index(mode) < modes.index(self.current_mode)
         return _ENOUGH_TITLE if is_lower else _SUITABLE_TITLE
 

@@ -68,6 +68,11 @@ def test_two_missed_days_offer_the_safer_mode(household, record_days):
     assert "covered 12 of your last 14 days" in setting["body"]
 
 
+def test_max_that_runs_short_is_only_the_closest(household, record_days):
+    record_days(household, create_days(*[500] * 7))
+    assert list_titles(household, "heatSetting") == ["Max comes closest to your use"]
+
+
 def test_away_days_are_left_out(household, record_days):
     period = {"start": "2027-01-12", "end": "2027-01-14"}
     assert household.owner.put(f"{household.path}/away-period", period).status_code < 300
