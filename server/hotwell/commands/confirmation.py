@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from hotwell.adapters.models import HeaterStatus
 from hotwell.commands.models import Command
 from hotwell_adapter.commands import CommandType, SetScheduleParams
@@ -8,7 +10,7 @@ def is_confirmed_by(command: Command, status: HeaterStatus) -> bool:
     """Return whether `status` shows the effect of `command`. An unknown reading never does."""
     match command.type:
         case CommandType.FILL_BATH:
-            return status.bath_state in (BathState.FILLING, BathState.KEEPING_WARM)
+            return _has_started_filling(status, command.created_at)
         case CommandType.STOP_BATH:
             return status.bath_state is BathState.OFF
         case CommandType.REHEAT_BATH:
@@ -21,6 +23,13 @@ def is_confirmed_by(command: Command, status: HeaterStatus) -> bool:
             return status.heating_state not in (HeatingState.STOPPED_AWAY, None)
         case CommandType.SET_SCHEDULE:
             return _has_schedule(status, SetScheduleParams.model_validate(command.params))
+
+
+def _has_started_filling(status: HeaterStatus, requested_at: datetime) -> bool:
+    """A short fill can end between two reports, but an earlier `keepingWarm` shows no effect."""
+    if status.bath_state is BathState.KEEPING_WARM:
+        return status.bath_state_since is not None and status.bath_state_since >= requested_at
+    return status.bath_state is BathState.FILLING
 
 
 def _has_schedule(status: HeaterStatus, params: SetScheduleParams) -> bool:

@@ -28,6 +28,20 @@ def test_acceptance_does_not_change_the_status(household, command_id):
     assert household.get_status()["bathState"] == "off"
 
 
+@pytest.mark.parametrize(
+    ("initial_bath_state", "expected_state"), [("off", "done"), ("keepingWarm", "accepted")]
+)
+def test_keeping_warm_confirms_a_fill_only_if_it_began_after_the_command(
+    household, clock, initial_bath_state, expected_state
+):
+    household.adapter.report_status(bathState=initial_bath_state)
+    clock.advance(seconds=10)
+    command_id = household.send_command().json["id"]
+    household.adapter.accept_command(command_id)
+    household.adapter.report_status(bathState="keepingWarm")
+    assert household.get_command(command_id)["state"] == expected_state
+
+
 @pytest.mark.parametrize(("seconds", "expected_state"), [(59, "sent"), (60, "expired")])
 def test_command_expires_without_acceptance(
     household, command_id, clock, run_jobs, seconds, expected_state
