@@ -18,8 +18,20 @@ export function isOnStep(rules: HeaterRules, time: string): boolean {
   return Number(time.slice(3)) % rules.reservationStepMinutes === 0;
 }
 
-/** The form's preview of the first instant after `now` at which the heater's clock shows `time`. */
-export function findNextOccurrence(time: string, timezone: string, now: Date): Date {
+/** The form's preview of the next run. The server sends no second fill for `lastSentReadyAt`. */
+export function predictReadyAt(
+  time: string,
+  timezone: string,
+  now: Date,
+  lastSentReadyAt: string | null,
+): Date {
+  const readyAt = findNextOccurrence(time, timezone, now);
+  const isSent = lastSentReadyAt !== null && Date.parse(lastSentReadyAt) === readyAt.getTime();
+  return isSent ? findNextOccurrence(time, timezone, readyAt) : readyAt;
+}
+
+/** The first instant after `now` at which the heater's clock shows `time`. */
+function findNextOccurrence(time: string, timezone: string, now: Date): Date {
   const parseOn = (date: string): Date => parseISO(`${date}T${time}`, { in: tz(timezone) });
   const today = getLocalDate(now, timezone);
   return parseOn(today) > now ? parseOn(today) : parseOn(addLocalDays(today, 1));

@@ -49,3 +49,8 @@ class Reservation(Model):
 
     heater: Mapped[Heater] = relationship()
     last_command: Mapped[Command | None] = relationship()
+
+    @property
+    def last_sent_ready_at(self) -> datetime | None:
+        """`last_ready_at`, if a fill was sent for it."""
+        return self.last_ready_at if self.last_command else None

@@ -31,6 +31,7 @@ def _build_response(reservation: Reservation, away_dates: set[date]) -> Reservat
         enabled=reservation.enabled,
         next_ready_at=next_ready_at,
         is_paused=next_ready_at != reservation.next_ready_at,
+        last_sent_ready_at=reservation.last_sent_ready_at,
         last_skip=SkippedRun(ready_at=skipped_at, reason=reason) if skipped_at and reason else None,
     )
 

@@ -12,7 +12,7 @@ def schedule_next_run(reservation: Reservation, after: datetime) -> None:
         return
     zone = reservation.heater.zone
     ready_at = find_next_occurrence(reservation.ready_at, zone, after)
-    if ready_at == reservation.last_ready_at and reservation.last_command is not None:
+    if ready_at == reservation.last_sent_ready_at:
         ready_at = find_next_occurrence(reservation.ready_at, zone, ready_at)
     fill_minutes = calculate_bath_volume_l(reservation.level) / BATH_FILL_L_PER_MINUTE
     reservation.next_ready_at = ready_at

@@ -31,6 +31,9 @@ class ReservationResponse(CamelModel):
     enabled: bool
     next_ready_at: datetime | None = Field(description="The next bath outside an away period.")
     is_paused: bool = Field(description="An away period covers the next occurrence of readyAt.")
+    last_sent_ready_at: datetime | None = Field(
+        description="The latest occurrence, if a fill was sent for it. It cannot run again."
+    )
     last_skip: SkippedRun | None = Field(description="Set if the latest run was skipped.")
 
 

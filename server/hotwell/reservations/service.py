@@ -2,6 +2,7 @@ from datetime import time
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from hotwell.adapters.service import lock_status
 from hotwell.commands.refusals import check_capability
@@ -26,6 +27,7 @@ def list_reservations(heater: Heater) -> list[Reservation]:
     query = (
         select(Reservation)
         .filter_by(heater_id=heater.id)
+        .options(joinedload(Reservation.last_command))
         .order_by(Reservation.ready_at, Reservation.id)
         .execution_options(populate_existing=True)
     )

@@ -63,6 +63,13 @@ def test_edit_during_the_fill_applies_from_tomorrow(household, run_jobs_at):
     assert datetime.fromisoformat(next_ready_at) == parse_local_time("2027-01-12 21:00")
 
 
+def test_response_names_the_occurrence_whose_fill_was_sent(household, run_jobs_at):
+    add_reservation(household)
+    run_jobs_at("2027-01-11 20:45")
+    sent_ready_at = list_reservations(household)[0]["lastSentReadyAt"]
+    assert datetime.fromisoformat(sent_ready_at) == parse_local_time("2027-01-11 21:00")
+
+
 def test_skipped_reservation_can_be_saved_again_for_the_same_time(household, run_jobs_at):
     reservation_id = add_reservation(household, repeatDaily=False).json["id"]
     run_jobs_at("2027-01-11 20:45", bathState="keepingWarm")

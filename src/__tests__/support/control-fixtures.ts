@@ -24,6 +24,7 @@ export function createReservation(overrides: Partial<Reservation> = {}): Reserva
     enabled: true,
     nextReadyAt: "2027-01-11T12:00:00Z",
     isPaused: false,
+    lastSentReadyAt: null,
     lastSkip: null,
     ...overrides,
   };

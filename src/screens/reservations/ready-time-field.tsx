@@ -9,20 +9,29 @@ import { coversDate } from "@/domain/away";
 import { getLocalDate } from "@/domain/local-date";
 import {
   calculateFillStart,
-  findNextOccurrence,
   mayBeLate,
+  predictReadyAt,
   type ReservationValues,
 } from "@/domain/reservations";
 import { useAwayPeriod } from "@/screens/away/use-away-period";
 import { DateTimeField } from "@/screens/layout/date-time-field";
+import { useReservations } from "@/screens/reservations/use-reservations";
 
-export function ReadyTimeField({ form }: { form: Form<ReservationValues> }): ReactElement {
+type Props = { form: Form<ReservationValues>; reservationId: string | undefined };
+
+export function ReadyTimeField({ form, reservationId }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatMoment, formatTime } = useFormatter();
   const { rules, timezone } = useHeater();
   const now = useNow();
   const awayPeriod = useAwayPeriod().data;
-  const readyAt = findNextOccurrence(form.values.readyAt, timezone, now);
+  const saved = useReservations().data?.find(({ id }) => id === reservationId);
+  const readyAt = predictReadyAt(
+    form.values.readyAt,
+    timezone,
+    now,
+    saved?.lastSentReadyAt ?? null,
+  );
   const isPaused = awayPeriod ? coversDate(awayPeriod, getLocalDate(readyAt, timezone)) : false;
 
   function describeTiming(): string {

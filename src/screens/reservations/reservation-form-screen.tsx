@@ -93,7 +93,7 @@ function ReservationForm(props: { title: string; reservation?: Reservation }): R
 
   return (
     <StackPage title={title} action={deleteButton} footer={footer}>
-      <ReadyTimeField form={form} />
+      <ReadyTimeField form={form} reservationId={reservation?.id} />
       <Card>
         <BathSettingsFields
           heater={heater}

@@ -71,6 +71,14 @@ test.each([
   expect(screen.queryAllByText(/the bath may be late/)).toHaveLength(expectedCount);
 });
 
+test("editing a reservation whose fill was just sent previews tomorrow's bath", async () => {
+  await openList([
+    createReservation({ readyAt: "12:15", lastSentReadyAt: "2027-01-11T03:15:00Z" }),
+  ]);
+  await pressButton(/^12:15/);
+  expect(await screen.findByText(/^Ready at 12:15 tomorrow/)).toBeOnTheScreen();
+});
+
 test("44 °C is saved only after the scald confirmation", async () => {
   const { server } = await openNewForm();
   for (let count = 0; count < 3; count++) await pressButton("Warmer");
