@@ -26,12 +26,6 @@ export const command = {
     notConfirmed: "The heater accepted, but hasn't shown the change. Check its status.",
     superseded: "This was replaced by a request to stop the bath.",
   },
-  discard: {
-    title: "Discard your changes?",
-    message: "They haven't been saved.",
-    confirm: "Discard",
-    cancel: "Keep editing",
-  },
   unavailable: {
     phoneOffline: "You're offline. Controls return when you reconnect.",
     serverUnreachable: "Can't reach Hotwell. Controls return when it answers.",

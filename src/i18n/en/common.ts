@@ -14,6 +14,12 @@ export const common = {
   unknown: "Unknown",
   offlineTitle: "You're offline",
   offlineSettings: "These are the settings last seen. You can change them when you reconnect.",
+  discard: {
+    title: "Discard your changes?",
+    message: "They haven't been saved.",
+    confirm: "Discard",
+    cancel: "Keep editing",
+  },
   crash: {
     title: "Hotwell ran into a problem",
     message: "Your heater is not affected and keeps running as it was.",

@@ -27,12 +27,6 @@ export const command: Translation<typeof en.command> = {
     notConfirmed: "給湯機は受け付けましたが、変化を確認できません。状態を確認してください。",
     superseded: "お風呂の停止操作に置き換えられました。",
   },
-  discard: {
-    title: "変更を破棄しますか？",
-    message: "変更はまだ保存されていません。",
-    confirm: "破棄",
-    cancel: "編集を続ける",
-  },
   unavailable: {
     phoneOffline: "オフラインです。接続が戻ると操作できます。",
     serverUnreachable: "Hotwell に接続できません。接続が戻ると操作できます。",

@@ -17,6 +17,12 @@ export const common: Translation<typeof en.common> = {
   unknown: "不明",
   offlineTitle: "オフラインです",
   offlineSettings: "前回取得した設定です。接続が戻ると変更できます。",
+  discard: {
+    title: "変更を破棄しますか？",
+    message: "変更はまだ保存されていません。",
+    confirm: "破棄",
+    cancel: "編集を続ける",
+  },
   crash: {
     title: "問題が発生しました",
     message: "給湯機には影響がなく、そのまま運転しています。",

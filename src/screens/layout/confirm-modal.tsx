@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Button } from "@/design-system/atoms/button";
+import { Column } from "@/design-system/atoms/stack";
 import { Sheet } from "@/design-system/molecules/sheet";
 
 type Props = PropsWithChildren<{
@@ -37,19 +38,21 @@ export function ConfirmModal(props: Props): ReactElement {
           onDismiss={onClose}
         >
           {props.children}
-          <Button
-            variant={props.isDestructive ? "destructive" : "primary"}
-            label={props.confirmLabel}
-            onPress={() => {
-              onClose();
-              props.onConfirm();
-            }}
-          />
-          <Button
-            variant="secondary"
-            label={props.cancelLabel ?? t("common.cancel")}
-            onPress={onClose}
-          />
+          <Column style={{ marginTop: 6 }}>
+            <Button
+              variant={props.isDestructive ? "destructive" : "primary"}
+              label={props.confirmLabel}
+              onPress={() => {
+                onClose();
+                props.onConfirm();
+              }}
+            />
+            <Button
+              variant="secondary"
+              label={props.cancelLabel ?? t("common.cancel")}
+              onPress={onClose}
+            />
+          </Column>
         </Sheet>
       </GestureHandlerRootView>
     </Modal>

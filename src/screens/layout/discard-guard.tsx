@@ -13,10 +13,10 @@ export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElem
   return (
     <ConfirmModal
       isDestructive
-      title={t("command.discard.title")}
-      message={t("command.discard.message")}
-      confirmLabel={t("command.discard.confirm")}
-      cancelLabel={t("command.discard.cancel")}
+      title={t("common.discard.title")}
+      message={t("common.discard.message")}
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
