@@ -14,7 +14,9 @@ import {
 import { Button } from "@/design-system/atoms/button";
 import { Notice } from "@/design-system/molecules/notice";
 import { findFillRefusal, hasScaldRisk, isBathFull, resolveBathSettings } from "@/domain/bath";
+import { hasCapability } from "@/domain/heater";
 import { HotWaterNotice } from "@/screens/bath/hot-water-notice";
+import { ReheatButton } from "@/screens/bath/reheat-button";
 import { StopBathButton } from "@/screens/bath/stop-bath-button";
 import { type CommandSender, useBathProgressLabel } from "@/screens/hooks/use-command";
 
@@ -41,6 +43,7 @@ export function FillBathForm({ fill, onFilling }: Props): ReactElement {
   const isScalding = hasScaldRisk(heater.rules, settings.tempC);
   const isRefused = status !== undefined && findFillRefusal(heater.rules, status) !== null;
   const isBlocked = availability !== "live" || isRefused;
+  const offersReheat = hasCapability(heater, "reheatBath") && status?.bathState === "off";
   const progressLabel = useBathProgressLabel() ?? fill.progressLabel;
   const submitLabel =
     settings.tempC === null ? t("bath.fill") : t("bath.fillAt", { tempC: settings.tempC });
@@ -88,6 +91,7 @@ export function FillBathForm({ fill, onFilling }: Props): ReactElement {
         onPress={isScalding || isBathFull(status) ? () => setIsConfirming(true) : form.submitForm}
       />
       {openCommand?.type === "fillBath" && <StopBathButton />}
+      {offersReheat && progressLabel === undefined && <ReheatButton variant="plain" />}
     </>
   );
 }

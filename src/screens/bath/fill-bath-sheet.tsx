@@ -57,9 +57,6 @@ export function FillBathSheet(): ReactElement {
   return (
     <CommandSheet title={t("bath.fill")} capability="fillBath" panelMessage={t("bath.panel.fill")}>
       <FillBathForm fill={fill} onFilling={() => setIsRefilling(false)} />
-      {canReheat && state === "off" && fill.progressLabel === undefined && (
-        <ReheatButton variant="plain" />
-      )}
     </CommandSheet>
   );
 }

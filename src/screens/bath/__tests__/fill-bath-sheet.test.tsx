@@ -38,6 +38,14 @@ test("44 °C sends nothing before the scald confirmation", async () => {
   expect(listSentCommands()).toEqual([]);
 });
 
+test("the scald confirmation does not offer reheating", async () => {
+  await openSheet();
+  expect(screen.getByRole("button", { name: "Reheat bath" })).toBeOnTheScreen();
+  for (let count = 0; count < 3; count++) await pressButton("Warmer");
+  await pressButton("Fill at 44 °C");
+  expect(screen.queryByRole("button", { name: "Reheat bath" })).toBeNull();
+});
+
 test("filling a full bath asks for confirmation", async () => {
   await openSheet({ bathState: "keepingWarm" }, "Bath controls");
   await pressButton("Fill again");
