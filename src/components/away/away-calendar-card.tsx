@@ -47,7 +47,7 @@ export function AwayCalendarCard(props: Props): ReactElement {
         <Text variant="reading" color="textSubtle">
           {formatter.formatDate(period.start)}
         </Text>
-        <Text variant="reading" color="textSubtle">
+        <Text variant="reading" color="textSubtle" style={styles.endDate}>
           {formatter.formatDate(period.end)}
         </Text>
       </Row>
@@ -74,5 +74,6 @@ function Countdown(props: Pick<Props, "period" | "today" | "isStale">): ReactEle
 
 const styles = StyleSheet.create({
   card: { padding: 20, gap: 12 },
+  endDate: { textAlign: "right" },
   day: { flex: 1, height: 36, borderRadius: 9 },
 });
