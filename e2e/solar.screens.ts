@@ -10,10 +10,10 @@ test("solar setup states", async ({ phone, page, server }) => {
   await phone.openTab("Automation");
   await captureScreen(page, "solar-off");
   await page.getByRole("switch", { name: "Solar heating" }).click();
-  await phone.getField("Total capacity (kW)").fill("4200");
+  await phone.getField("Total capacity in kilowatts").fill("4200");
   await phone.tap("Turn on solar heating");
   await captureScreen(page, "solar-panels-invalid");
-  await phone.getField("Total capacity (kW)").fill("4.2");
+  await phone.getField("Total capacity in kilowatts").fill("4.2");
   await phone.tap("Turn on solar heating");
   await phone.getText("Home location needed").waitFor();
   await captureScreen(page, "solar-no-home");
@@ -73,6 +73,8 @@ test("storm reserve states", async ({ phone, page, server }) => {
   await server.request("PUT", "/dev/forecast", { solarWm2: 60, cloudPct: 100, isStorm: true });
   await server.moveClockTo("18:00");
   await phone.getText(/^The heater fills the tank/).waitFor();
-  await phone.getText("Weather data by").scrollIntoViewIfNeeded();
+  await page
+    .getByRole("heading", { name: "Storm reserve" })
+    .evaluate((heading) => heading.scrollIntoView({ block: "end" }));
   await captureScreen(page, "storm-filling");
 });

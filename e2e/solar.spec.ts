@@ -10,7 +10,7 @@ test("acceptance check 8: a forecast of 650 W/m² and 20% cloud shifts heating a
   await phone.openSignedIn(household.session);
   await phone.openTab("Automation");
   await page.getByRole("switch", { name: "Solar heating" }).click();
-  await phone.getField("Total capacity (kW)").fill("4,2");
+  await phone.getField("Total capacity in kilowatts").fill("4,2");
   await phone.tap("Turn on solar heating");
   await expect(phone.getText("Waiting for tomorrow's forecast")).toBeVisible();
 

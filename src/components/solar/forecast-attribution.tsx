@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -10,
+    paddingVertical: 10,
     alignSelf: "flex-start",
     justifyContent: "center",
   },

@@ -57,7 +57,7 @@ export const solar = {
   panelSheet: {
     title: "Panel size",
     subtitle: "Smaller panels get less of the heating.",
-    field: "Total capacity (kW)",
+    field: "Total capacity in kilowatts",
     hint: "You'll find it on your installer's paperwork.",
     outOfRange: "Enter a size from {{min}} to {{max}} kW.",
     turnOn: "Turn on solar heating",

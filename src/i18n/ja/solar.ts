@@ -60,7 +60,7 @@ export const solar: Translation<typeof en.solar> = {
   panelSheet: {
     title: "パネル容量",
     subtitle: "容量が小さいほど、昼間に移す量を減らします。",
-    field: "合計容量 (kW)",
+    field: "合計容量（キロワット）",
     hint: "設置時の書類に記載されています。",
     outOfRange: "{{min}}〜{{max}} kW の範囲で入力してください。",
     turnOn: "オンにする",

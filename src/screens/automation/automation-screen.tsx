@@ -7,12 +7,21 @@ import { HomecomingCard } from "@/screens/homecoming/homecoming-card";
 import { TabPage } from "@/screens/layout/tab-page";
 import { SolarCard } from "@/screens/solar/solar-card";
 import { StormReserveCard } from "@/screens/solar/storm-reserve-card";
+import { useStormReserve } from "@/screens/solar/use-forecast";
 import { WatchOverCard } from "@/screens/watch-over/watch-over-card";
 
 export function AutomationScreen(): ReactElement {
   const { t } = useTranslation();
   const { queryClient } = useContainer();
   const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
+  // The storm notification opens this screen, so the reserve's card is first while it acts.
+  const isReserveActive = Boolean(useStormReserve().data?.phase);
+  const otherCards = [
+    <SolarCard key="solar" />,
+    <HomecomingCard key="homecoming" />,
+    <WatchOverCard key="watchOver" />,
+  ];
+  const stormCard = <StormReserveCard key="storm" />;
   return (
     <TabPage title={t("common.tabs.automation")} onRefresh={() => queryClient.invalidateQueries()}>
       {!isPhoneOnline && (
@@ -23,10 +32,7 @@ export function AutomationScreen(): ReactElement {
           message={t("common.offlineSettings")}
         />
       )}
-      <SolarCard />
-      <HomecomingCard />
-      <WatchOverCard />
-      <StormReserveCard />
+      {isReserveActive ? [stormCard, ...otherCards] : [...otherCards, stormCard]}
     </TabPage>
   );
 }

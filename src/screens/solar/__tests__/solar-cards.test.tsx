@@ -88,6 +88,16 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ["calm", {}, "Solar heating"],
+  ["filling", { ...STORM, phase: "filling" }, "Storm reserve"],
+])("the first card depends on a storm reserve that is %s", async (_state, reserve, expected) => {
+  await renderAutomation({ heater: STORM_ON, reserve });
+  await screen.findByText(/storm is forecast$/);
+  const [firstTitle] = screen.getAllByRole("heading", { name: /^(Solar heating|Storm reserve)$/ });
+  expect(firstTitle).toHaveTextContent(expected);
+});
+
 test("a storm reserve does not promise a full tank after someone lowers the mode", async () => {
   await renderAutomation({ heater: STORM_ON, reserve: { ...STORM, phase: "filling" } });
   expect(await screen.findByText(/^Someone changed heating to Medium/)).toBeOnTheScreen();
@@ -125,7 +135,7 @@ test("a watcher sees the plan without its switches", async () => {
 test("turning solar on asks for the panel size and accepts a decimal comma", async () => {
   const { server } = await renderAutomation({});
   await pressSwitch("Solar heating");
-  await typeText("Total capacity (kW)", "４,２");
+  await typeText("Total capacity in kilowatts", "４,２");
   await pressButton("Turn on solar heating");
   expect(server.listBodies(PATCH_ROUTE)).toEqual([SOLAR_ON]);
 });
@@ -133,7 +143,7 @@ test("turning solar on asks for the panel size and accepts a decimal comma", asy
 test("a panel size out of range is refused beside its field", async () => {
   const { server } = await renderAutomation({ heater: SOLAR_ON });
   await pressButton("Change panel size");
-  await typeText("Total capacity (kW)", "4200");
+  await typeText("Total capacity in kilowatts", "4200");
   await pressButton("Save");
   expect(await screen.findByText("Enter a size from 0.5 to 50 kW.")).toBeOnTheScreen();
   expect(server.listBodies(PATCH_ROUTE)).toEqual([]);
