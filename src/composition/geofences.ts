@@ -15,7 +15,9 @@ import {
 import type { GeofenceEvent } from "@/domain/ports";
 
 // A phone on the move loses requests, and the system never repeats an event.
-const ENTRY_RETRY_DELAYS_MS = [1000, 3000];
+const ENTRY_RETRY_DELAYS_MS = [1000, 2000];
+// All three attempts fit in the 15 s that Android gives a task.
+const ENTRY_TIMEOUT_MS = 3500;
 
 export function createGeoSettingQuery(
   { api }: Container,
@@ -101,6 +103,7 @@ async function reportEntry(
   try {
     await container.api.post("/heaters/{heater_id}/geofence-entries", {
       path: { heater_id: heaterId },
+      timeoutMs: ENTRY_TIMEOUT_MS,
     });
   } catch (error) {
     if (delayMs === undefined || !hasErrorCode(error, "unreachable", "serverError")) throw error;

@@ -3,7 +3,7 @@ import { type IconName, IconTile } from "@/design-system/atoms/icon";
 import { Row } from "@/design-system/atoms/stack";
 import { Text } from "@/design-system/atoms/text";
 
-/** One thing that a destructive action does. */
+/** One effect of a destructive action. */
 export function Consequence({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Row gap={12}>

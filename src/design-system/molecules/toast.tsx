@@ -17,10 +17,11 @@ import { useHaptics } from "@/design-system/haptics";
 import { usePalette } from "@/design-system/theme";
 import { RADII, SPACING } from "@/design-system/tokens";
 
-type Tone = "success" | "error";
+type Tone = "success" | "info" | "error";
 type ShowToast = (message: string, tone?: Tone) => void;
 
-const DURATIONS_MS: Record<Tone, number> = { success: 3000, error: 8000 };
+const DURATIONS_MS: Record<Tone, number> = { success: 3000, info: 6000, error: 8000 };
+const ICONS = { success: "check-circle", info: "info", error: "error" } as const;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
@@ -38,7 +39,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const showToast = useCallback<ShowToast>(
     (message, tone = "success") => {
       setToast({ message, tone });
-      playHaptic(tone);
+      if (tone !== "info") playHaptic(tone);
       AccessibilityInfo.announceForAccessibility(message);
     },
     [playHaptic],
@@ -57,10 +58,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         <WindowOverlay>
           <View style={[styles.position, { top: insets.top + 8 }]}>
             <Row role="status" style={[styles.toast, { backgroundColor: palette.inverse }]}>
-              <Icon
-                name={toast.tone === "success" ? "check-circle" : "error"}
-                color={palette.onInverse}
-              />
+              <Icon name={ICONS[toast.tone]} color={palette.onInverse} />
               <Text variant="captionStrong" color="onInverse">
                 {toast.message}
               </Text>

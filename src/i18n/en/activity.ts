@@ -31,5 +31,3 @@ export const activity = {
     replaced: "Cancelled",
   },
 } as const;
-
-export const activityErrors = {} as const;

@@ -58,5 +58,3 @@ export const advice = {
     removed: "Price removed",
   },
 } as const;
-
-export const adviceErrors = {} as const;

@@ -20,5 +20,3 @@ export const heating = {
     panel: "Use the wall panel to change how much is heated each night.",
   },
 } as const;
-
-export const heatingErrors = {} as const;

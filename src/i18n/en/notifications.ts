@@ -30,5 +30,3 @@ export const notifications = {
     sent: "Sent. It should arrive in a moment",
   },
 } as const;
-
-export const notificationsErrors = {} as const;

@@ -78,5 +78,3 @@ export const settings = {
     done: "Your data has been deleted",
   },
 } as const;
-
-export const settingsErrors = {} as const;

@@ -84,5 +84,3 @@ export const solar = {
     restoring: "Heating returns to {{mode}} as soon as the heater confirms.",
   },
 } as const;
-
-export const solarErrors = {} as const;

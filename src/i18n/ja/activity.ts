@@ -34,5 +34,3 @@ export const activity: Translation<typeof en.activity> = {
     replaced: "取り消し",
   },
 };
-
-export const activityErrors: Translation<typeof en.activityErrors> = {};

@@ -59,5 +59,3 @@ export const advice: Translation<typeof en.advice> = {
     removed: "単価を削除しました",
   },
 };
-
-export const adviceErrors: Translation<typeof en.adviceErrors> = {};

@@ -23,5 +23,3 @@ export const heating: Translation<typeof en.heating> = {
     panel: "沸き上げ量はリモコンで変更してください。",
   },
 };
-
-export const heatingErrors: Translation<typeof en.heatingErrors> = {};

@@ -30,5 +30,3 @@ export const notifications: Translation<typeof en.notifications> = {
     sent: "送信しました。まもなく届きます",
   },
 };
-
-export const notificationsErrors: Translation<typeof en.notificationsErrors> = {};

@@ -80,5 +80,3 @@ export const settings: Translation<typeof en.settings> = {
     done: "データを削除しました",
   },
 };
-
-export const settingsErrors: Translation<typeof en.settingsErrors> = {};

@@ -87,5 +87,3 @@ export const solar: Translation<typeof en.solar> = {
     restoring: "給湯機の確認がとれしだい「{{mode}}」に戻ります。",
   },
 };
-
-export const solarErrors: Translation<typeof en.solarErrors> = {};

@@ -12,7 +12,10 @@ type PathOf<M extends Method> = {
   [P in keyof paths]: paths[P] extends Record<M, object> ? P : never;
 }[keyof paths];
 
-type RequestOf<Operation> = (Operation extends { parameters: infer Params } ? Params : never) &
+type RequestOptions = { timeoutMs?: number };
+
+type RequestOf<Operation> = RequestOptions &
+  (Operation extends { parameters: infer Params } ? Params : never) &
   (Operation extends { requestBody?: never }
     ? { body?: never }
     : { body: Operation extends { requestBody?: Json<infer Body> } ? Body : never });
@@ -33,7 +36,11 @@ type Call<M extends Method> = <P extends PathOf<M>>(
 /** Paths, parameters, bodies and replies are typed by the OpenAPI file. Rejects with `ApiError`. */
 export type ApiClient = { [M in Method]: Call<M> };
 
-type UntypedRequest = { path?: Record<string, string>; query?: object; body?: unknown };
+type UntypedRequest = RequestOptions & {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+};
 
 type ApiClientOptions = {
   baseUrl: string;
@@ -45,7 +52,6 @@ type ApiClientOptions = {
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const http = axios.create({
     baseURL: options.baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     adapter: options.adapter,
   });
 
@@ -63,6 +69,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         ),
         params: request.query,
         data: request.body,
+        timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       });
       return response.data;

@@ -19,6 +19,7 @@ export function useHeaterLossToast(): void {
     previousHeaters.current = heaters;
     if (lostHeater === undefined) return;
     const { name, role } = lostHeater;
-    showToast(t(role === "owner" ? "settings.unlink.done" : "household.accessEnded", { name }));
+    if (role === "owner") showToast(t("settings.unlink.done", { name }));
+    else showToast(t("household.accessEnded", { name }), "info");
   }, [heaters, showToast, t]);
 }
