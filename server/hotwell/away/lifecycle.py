@@ -69,11 +69,15 @@ def _resume_heating(period: AwayPeriod, batch: CommandBatch) -> None:
     # A stop in flight can still take effect, so its result comes first.
     if _is_open(period.command):
         return
+    status = batch.heaters[period.heater]
+    # A heater can hold an unconfirmed stop while it still reports heating, and stop later.
+    may_stop_later = period.is_cancelled and _is_unconfirmed_stop(period.command)
+    if may_stop_later and not status.online:
+        return
     if period.command is not None and period.command.type is CommandType.AWAY_STOP:
         reset_attempts(period)
-    status = batch.heaters[period.heater]
     is_running = status.online and status.heating_state not in (HeatingState.STOPPED_AWAY, None)
-    if is_running or not period.has_sent_stop:
+    if (is_running and not may_stop_later) or not period.has_sent_stop:
         period.state = AwayState.RESUMED
     elif not _attempt_command(period, batch, CommandType.CANCEL_AWAY, CommandParams()):
         period.state = AwayState.RESUME_FAILED
@@ -107,6 +111,12 @@ def _attempt_command(
 
 def _is_open(command: Command | None) -> bool:
     return command is not None and command.state in OPEN_STATES
+
+
+def _is_unconfirmed_stop(command: Command | None) -> bool:
+    if command is None or command.type is not CommandType.AWAY_STOP:
+        return False
+    return _is_unanswered(command) or command.fail_reason is FailReason.NOT_CONFIRMED
 
 
 def _is_unanswered(command: Command) -> bool:

@@ -142,6 +142,32 @@ def test_cancel_waits_for_a_stop_in_flight(household, stopping_period, run_jobs)
     assert list_command_types(household) == ["awayStop", "cancelAway"]
 
 
+@pytest.fixture
+def unconfirmed_period(household, stopping_period, run_jobs_at):
+    complete_latest_command(household, heatingState="heating")
+    run_jobs_at("2027-01-11 12:01")
+
+
+def test_cancel_revokes_an_unconfirmed_stop_although_the_heater_is_heating(
+    household, unconfirmed_period, run_jobs
+):
+    cancel_away_period(household)
+    complete_latest_command(household, heatingState="heating")
+    run_jobs()
+    assert list_command_types(household) == ["awayStop", "cancelAway"]
+    assert get_away_period(household) is None
+
+
+def test_cancel_revokes_an_unconfirmed_stop_on_reconnection(
+    household, unconfirmed_period, run_jobs_at
+):
+    household.adapter.disconnect()
+    cancel_away_period(household)
+    household.adapter.connect()
+    run_jobs_at("2027-01-11 12:05", heatingState="heating")
+    assert list_command_types(household) == ["awayStop", "cancelAway"]
+
+
 def test_refused_resume_fails_until_the_wall_panel_resumes(household, stopped_period, run_jobs_at):
     cancel_away_period(household)
     refuse_latest_command(household, "refused")
