@@ -26,25 +26,11 @@ BatchCallback = Callable[[LockedHeaters, datetime], None]
 logger = logging.getLogger(__name__)
 
 
-def process_due_batches(
-    due_heater_ids: Select[UUID], process: BatchCallback, batch_size: int = BATCH_SIZE
-) -> None:
-    """Call `process` with up to `batch_size` heaters in each transaction."""
+def process_due_batches(due_heater_ids: Select[UUID], process: BatchCallback) -> None:
+    """Call `process` with up to `BATCH_SIZE` heaters in each transaction."""
     heater_ids = list(dict.fromkeys(db.session.scalars(due_heater_ids)))
-    for index in range(0, len(heater_ids), batch_size):
-        _process_batch(heater_ids[index : index + batch_size], process)
-
-
-def process_due_heaters(
-    due_heater_ids: Select[UUID], process: Callable[[Heater, HeaterStatus, datetime], None]
-) -> None:
-    """Call `process` for each heater, in a transaction of its own."""
-
-    def process_each(heaters: LockedHeaters, now: datetime) -> None:
-        for heater, status in heaters.items():
-            process(heater, status, now)
-
-    process_due_batches(due_heater_ids, process_each, batch_size=1)
+    for index in range(0, len(heater_ids), BATCH_SIZE):
+        _process_batch(heater_ids[index : index + BATCH_SIZE], process)
 
 
 def _process_batch(heater_ids: list[UUID], process: BatchCallback) -> None:
