@@ -4,6 +4,7 @@ import { type IconName, IconTile } from "@/design-system/atoms/icon";
 import { Text } from "@/design-system/atoms/text";
 import { ListRow } from "@/design-system/molecules/list";
 import type { Accent } from "@/design-system/tokens";
+import { useHasLargeText } from "@/design-system/use-compact-layout";
 import type { Schemas } from "@/domain/api-types";
 
 export type HeatingRun = Schemas["HeatingRunResponse"];
@@ -19,18 +20,18 @@ type Props = { run: HeatingRun; onPress?(): void };
 export function HeatingRunRow({ run, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { startTime, endTime, minutes } = run;
+  const hasLargeText = useHasLargeText();
   const kind = t(`usage.runKind.${run.kind}`);
+  const duration =
+    minutes === null ? t("usage.runUnfinished") : t("common.duration.minutes", { minutes });
+  const isDurationTrailing = minutes !== null && !hasLargeText;
   return (
     <ListRow
       leading={<IconTile {...TILES[run.kind]} />}
       title={endTime === null ? t("usage.runFrom", { startTime }) : `${startTime} – ${endTime}`}
-      subtitle={endTime === null ? `${kind} · ${t("usage.runUnfinished")}` : kind}
+      subtitle={isDurationTrailing ? kind : `${kind} · ${duration}`}
       onPress={onPress}
-      trailing={
-        minutes !== null && (
-          <Text variant="reading">{t("common.duration.minutes", { minutes })}</Text>
-        )
-      }
+      trailing={isDurationTrailing && <Text variant="reading">{duration}</Text>}
     />
   );
 }

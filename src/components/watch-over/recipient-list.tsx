@@ -24,7 +24,7 @@ export function RecipientList({ setting, ownUserId }: Props): ReactElement {
             size={18}
             color={palette.textSubtle}
           />
-          <Text variant="captionStrong" style={{ flexGrow: 1 }}>
+          <Text variant="captionStrong" style={{ flex: 1 }}>
             {describeMember(t, member, ownUserId)}
           </Text>
           <Text variant="caption" color="textSubtle">

@@ -18,6 +18,7 @@ export const advice = {
     applyMode: "Use {{mode}}",
     current: "Current setting",
     viewOnly: "Someone who operates this heater can change the setting.",
+    seeHousehold: "See the household",
     chartLabel:
       "Daily use from {{minL}} to {{maxL}} litres. {{covered}} of {{total}} days are within {{usableL}} litres.",
     chartCaption: "Dashed line: the {{usableL}} L left to use after heat loss",

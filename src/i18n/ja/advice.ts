@@ -19,6 +19,7 @@ export const advice: Translation<typeof en.advice> = {
     applyMode: "「{{mode}}」にする",
     current: "現在の設定",
     viewOnly: "設定を変更できるのは、この給湯機を操作できる方です。",
+    seeHousehold: "メンバーを見る",
     chartLabel:
       "1日の使用量は{{minL}}〜{{maxL}}リットル。{{total}}日のうち{{covered}}日が{{usableL}}リットル以内です。",
     chartCaption: "点線：放熱分を除いて使える{{usableL}} L",

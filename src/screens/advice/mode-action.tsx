@@ -48,7 +48,7 @@ export function ModeAction({ option, isPrimary, progressLabel, ...props }: Props
           style={[styles.estimate, !isPrimary && !hasLargeText && styles.wrapping]}
         >
           <Text variant={isPrimary ? "figure" : "heading"}>{estimate.value}</Text>
-          <Text variant="reading">{estimate.caption}</Text>
+          <Text variant={isPrimary ? "reading" : "caption"}>{estimate.caption}</Text>
         </Column>
       )}
       {canOperate && (

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -20,6 +21,7 @@ type Props = { setting: Schemas["Recommendation"]; currency: Schemas["Currency"]
 /** The recommended setting, and the safer option when there is one. */
 export function SettingCards({ setting, currency }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { canOperate } = useHeater();
   const availability = useAvailability();
   const isNarrow = useIsNarrow();
@@ -83,7 +85,15 @@ export function SettingCards({ setting, currency }: Props): ReactElement {
           {renderAction(evidence.safer, false)}
         </Card>
       )}
-      {evidence && !canOperate && <Notice message={t("advice.setting.viewOnly")} />}
+      {evidence && !canOperate && (
+        <Notice
+          message={t("advice.setting.viewOnly")}
+          action={{
+            label: t("advice.setting.seeHousehold"),
+            onPress: () => navigation.navigate("Settings"),
+          }}
+        />
+      )}
     </>
   );
 }

@@ -74,6 +74,13 @@ test("a watcher who cannot operate gets no controls", async () => {
   expect(screen.queryByRole("switch")).toBeNull();
 });
 
+test("a watcher who cannot operate is led to the household", async () => {
+  const heater = createHeater({ role: "watcher", canOperate: false, permissions: ["view"] });
+  await openAdvice(createAdvice(), { heater });
+  await pressButton("See the household");
+  expect(await screen.findByRole("heading", { name: "Settings" })).toBeOnTheScreen();
+});
+
 test("a top-up switch that fails to save stays off and says why", async () => {
   await openAdvice();
   const toggle = await screen.findByRole("switch", { name: "Top up automatically" });
