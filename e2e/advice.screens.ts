@@ -1,5 +1,6 @@
 import { captureScreen } from "./support/capture";
 import { test } from "./support/fixtures";
+import { joinHousehold } from "./support/invitations";
 import { recordUsageDays } from "./support/usage-days";
 
 const STEADY_DAYS_L = [120, 135, 110, 142, 128, 155, 149, 118, 131, 125, 139, 122, 160, 151];
@@ -44,6 +45,34 @@ test("safer option states", async ({ phone, page, context, server, household }) 
   await captureScreen(page, "advice-heater-offline");
   await context.setOffline(true);
   await captureScreen(page, "advice-phone-offline");
+});
+
+test("a watcher who cannot operate", async ({ phone, page, server, household }) => {
+  await recordUsageDays(server, household, UNEVEN_DAYS_L);
+  await household.changeAdapter({ heatingMode: "high" });
+  await phone.openSignedIn(await joinHousehold(server, household, "Mum", { role: "watcher" }));
+  await phone.openTab("Advice");
+  await phone.getText("Top up automatically").scrollIntoViewIfNeeded();
+  await captureScreen(page, "advice-read-only");
+});
+
+test("a failed load", async ({ phone, page, household }) => {
+  await page.route("**/recommendations*", (route) => route.abort());
+  await phone.openSignedIn(household.session);
+  await phone.openTab("Advice");
+  await phone.getButton("Try again").waitFor();
+  await captureScreen(page, "advice-load-error");
+});
+
+test("a top-up in Activity", async ({ phone, page, household }) => {
+  await phone.openSignedIn(household.session);
+  await phone.openTab("Advice");
+  await phone.getField("Top up automatically").click();
+  await phone.getText("Automatic top-up is on").waitFor();
+  await household.changeAdapter({ tankRemainingL: 50 });
+  await phone.tap("See top-ups in Activity");
+  await phone.getText(/· Automatic|Automatic ·/).waitFor();
+  await captureScreen(page, "advice-top-up-activity");
 });
 
 test("limited heater", async ({ phone, page, server }) => {
