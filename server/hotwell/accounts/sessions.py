@@ -5,7 +5,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from hotwell.accounts.models import PhoneConnection, User, UserSession
 from hotwell.accounts.schemas import SessionResponse, UserResponse
@@ -14,6 +14,8 @@ from hotwell.services import get_now
 from hotwell.sockets import run_after_commit, socketio
 
 SESSION_LIFETIME = timedelta(days=90)
+# Built once, because it runs for every request.
+_SELECT_SESSION = select(UserSession).filter_by(id=bindparam("id"))
 
 
 def start_session(user: User) -> SessionResponse:
@@ -43,7 +45,7 @@ def decode_session_id(token: str) -> UUID | None:
 
 def find_session(token: str) -> UserSession | None:
     session_id = decode_session_id(token)
-    session = db.session.get(UserSession, session_id) if session_id else None
+    session = db.session.scalar(_SELECT_SESSION, {"id": session_id}) if session_id else None
     return session if session is not None and session.expires_at > get_now() else None
 
 

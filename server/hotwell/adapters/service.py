@@ -12,12 +12,8 @@ from hotwell.services import get_now
 from hotwell_adapter.client import PAIRING_WINDOW_SECONDS
 
 # Built once: these run for every report or connection, and building one costs as much as its run.
-_LOCK_STATUS = (
-    select(HeaterStatus)
-    .filter_by(adapter_id=bindparam("adapter_id"))
-    .with_for_update()
-    .execution_options(populate_existing=True)
-)
+_SELECT_STATUS = select(HeaterStatus).filter_by(adapter_id=bindparam("adapter_id"))
+_LOCK_STATUS = _SELECT_STATUS.with_for_update().execution_options(populate_existing=True)
 _SELECT_HEATER = select(Heater).filter_by(adapter_id=bindparam("adapter_id"))
 _ASSIGN_SOCKET = (
     update(HeaterStatus)
@@ -57,6 +53,10 @@ def _hash_secret(secret: str) -> str:
 
 def get_adapter_room(adapter_id: str) -> str:
     return f"adapter:{adapter_id}"
+
+
+def read_status(adapter_id: str) -> HeaterStatus:
+    return db.session.scalars(_SELECT_STATUS, {"adapter_id": adapter_id}).one()
 
 
 def lock_status(adapter_id: str) -> HeaterStatus:

@@ -6,12 +6,19 @@ from functools import wraps
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from hotwell.accounts.authentication import get_current_session
 from hotwell.database import db
 from hotwell.errors import ForbiddenError, NotFoundError
 from hotwell.heaters.models import Membership, Role
 
 View = Callable[..., Any]
+
+# Built once, because it runs for nearly every request.
+_SELECT_MEMBERSHIP = select(Membership).filter_by(
+    heater_id=bindparam("heater_id"), user_id=bindparam("user_id")
+)
 
 
 class Permission(StrEnum):
@@ -48,7 +55,8 @@ def require_permission(permission: Permission) -> Callable[[View], View]:
     def decorate_view(view: View) -> View:
         @wraps(view)
         def call_view(heater_id: UUID, **arguments: object) -> Any:
-            membership = db.session.get(Membership, (heater_id, get_current_session().user_id))
+            key = {"heater_id": heater_id, "user_id": get_current_session().user_id}
+            membership = db.session.scalar(_SELECT_MEMBERSHIP, key)
             if membership is None:
                 raise NotFoundError(f"No heater with id={heater_id}")
             check_permission(membership, permission)

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 
 from hotwell.accounts.authentication import get_current_session, token_auth
-from hotwell.adapters.models import HeaterStatus
+from hotwell.adapters.service import read_status
 from hotwell.database import db
 from hotwell.heaters import service
 from hotwell.heaters.access import Permission, require_permission
@@ -67,7 +67,7 @@ def update_heater(membership: Membership, body: HeaterUpdate) -> HeaterResponse:
 @require_permission(Permission.VIEW)
 @blueprint.output(StatusResponse)
 def get_status(membership: Membership) -> StatusResponse:
-    status = db.session.get_one(HeaterStatus, membership.heater.adapter_id)
+    status = read_status(membership.heater.adapter_id)
     return StatusResponse.from_status(membership.heater_id, status)
 
 
