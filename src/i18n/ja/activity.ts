@@ -19,9 +19,9 @@ export const activity: Translation<typeof en.activity> = {
   shift: "{{date}}に{{duration}}",
   noShift: "{{date}}はなし",
   origin: {
-    user: "退会したメンバー",
+    user: "以前のメンバー",
     reservation: "予約",
-    solar: "太陽光連携",
+    solar: "太陽光沸き上げ",
     away: "留守休止",
     autoExtraHeat: "自動",
     storm: "荒天への備え",

@@ -19,7 +19,7 @@ export const advice: Translation<typeof en.advice> = {
     applyMode: "「{{mode}}」にする",
     current: "現在の設定",
     viewOnly: "設定を変更できるのは、この給湯機を操作できる方です。",
-    seeHousehold: "メンバーを見る",
+    seeHousehold: "家族を確認",
     chartLabel:
       "1日の使用量は{{minL}}〜{{maxL}}リットル。{{total}}日のうち{{covered}}日が{{usableL}}リットル以内です。",
     chartCaption: "点線：放熱分を除いて使える{{usableL}} L",
@@ -34,20 +34,20 @@ export const advice: Translation<typeof en.advice> = {
   },
   tips: "ご家庭へのヒント",
   topUp: {
-    title: "自動で沸き増し",
+    title: "自動沸き増し",
     on: "オン",
     off: "オフ",
     turnedOn: "自動沸き増しをオンにしました",
     turnedOff: "自動沸き増しをオフにしました",
     description:
-      "残りがお湯はり1回分（{{usualBathL}} L）を下回ったときや、よく使う時間帯に足りなくなりそうなときに沸き増しします。昼間は電気代が高くなることがあります。",
-    wallPanel: "この給湯機はアプリから沸き増しできません。壁のリモコンをお使いください。",
-    noReading: "残りの湯量がわからないため、今は自動で沸き増しできません。",
+      "残り湯量が湯はり1回分（{{usualBathL}} L）を下回ったときや、よく使う時間帯に足りなくなりそうなときに沸き増しします。昼間は電気代が高くなることがあります。",
+    wallPanel: "この給湯機はアプリから沸き増しできません。リモコンをお使いください。",
+    noReading: "残り湯量が分からないため、今は自動で沸き増しできません。",
     activity: "沸き増しの履歴を見る",
   },
   tariff: {
     title: "電気料金の単価",
-    unset: "未設定です。入力すると節約額がわかります。",
+    unset: "未設定です。入力すると節約額が分かります。",
     unsetViewOnly: "未設定のため、節約の目安は時間で表示します。",
     value: "1 kWhあたり{{price}}",
     intro:

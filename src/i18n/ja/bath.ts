@@ -25,7 +25,7 @@ export const bath: Translation<typeof en.bath> = {
     setting: "リモコンの設定",
   },
   plugReminder: "浴槽の栓をして、人が入っていないことを確認してください。",
-  shortage: "タンクの残り {{remainingL}} L では足りず、途中で止まるかぬるくなる場合があります。",
+  shortage: "残り湯量 {{remainingL}} L では足りず、途中で止まるかぬるくなる場合があります。",
   unknownLitres: "残り湯量が不明のため、ぬるくなる場合があります。",
   addHeat: "沸き増しする",
   reheat: {
@@ -59,7 +59,7 @@ export const bath: Translation<typeof en.bath> = {
     stepState: {
       finished: "済み",
       current: "進行中",
-      upcoming: "未了",
+      upcoming: "これから",
     },
   },
 };

@@ -25,7 +25,7 @@ export const command: Translation<typeof en.command> = {
     tankFull: "タンクが満タンのため実行できませんでした。",
     refused: "給湯機が操作を受け付けませんでした。リモコンを確認してください。",
     notConfirmed: "給湯機は受け付けましたが、変化を確認できません。状態を確認してください。",
-    superseded: "お風呂の停止操作に置き換えられました。",
+    superseded: "お風呂の停止操作により取り消されました。",
   },
   unavailable: {
     phoneOffline: "オフラインです。接続が戻ると操作できます。",
@@ -43,6 +43,6 @@ export const commandErrors: Translation<typeof en.commandErrors> = {
   bathAlreadyFilling: "すでに湯はり中です。",
   notEnoughHotWater: "お湯が足りないため、湯はりできません。",
   tankFull: "タンクはすでに満タンです。",
-  heatingStoppedForAway: "沸き上げ休止中です。先に休止を解除してください。",
+  heatingStoppedForAway: "沸き上げ休止中です。先に留守休止を解除してください。",
   commandIdInUse: "送信できませんでした。もう一度お試しください。",
 };

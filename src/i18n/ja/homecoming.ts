@@ -6,8 +6,8 @@ export const homecoming: Translation<typeof en.homecoming> = {
   off: "オフ",
   paused: "一時停止中",
   summary: "自宅まで{{distance}}で通知",
-  description: "自宅に近づくとお知らせします。帰り道からお湯はりを始められます。",
-  viewOnly: "お湯はりのための通知です。使うには操作がオンになっている必要があります。",
+  description: "自宅に近づくとお知らせします。帰り道から湯はりを始められます。",
+  viewOnly: "湯はりのための通知です。給湯機を操作できる方のみ利用できます。",
   metres: "{{value}} m",
   kilometres: "{{value}} km",
   radius: "自宅からの距離",
@@ -15,8 +15,8 @@ export const homecoming: Translation<typeof en.homecoming> = {
   shortRadius: "検知に数分かかることがあるため、通知より先に自宅に着く場合があります。",
   limit: "通知は6時間に1回までです。現在地が送信されることはありません。",
   lastAlert: "前回の通知：{{moment}}。通知は6時間に1回までです。",
-  setHome: "自宅の位置を設定",
-  askOwnerForHome: "先に自宅の位置を設定するよう、オーナーに依頼してください。",
+  setHome: "自宅の場所を設定",
+  askOwnerForHome: "先に自宅の場所を設定するよう、オーナーに依頼してください。",
   allowLocation: "位置情報を許可する",
   registrationFailed: "この端末で帰宅の検知を開始できませんでした。",
   notificationsOff: "通知がオフのため、お知らせできません。",
@@ -45,14 +45,14 @@ export const homecoming: Translation<typeof en.homecoming> = {
     },
     privacy: {
       title: "現在地は送信されません",
-      detail: "Hotwellに伝わるのは、自宅に近づいたことだけです。ご家族には表示されません。",
+      detail: "Hotwell に伝わるのは、自宅に近づいたことだけです。ご家族には表示されません。",
     },
     choice: {
       title: "確認は2回表示されます",
       detail: "まずアプリの使用中の利用を許可し、続いて「常に許可」を選んでください。",
     },
     changeInSettings:
-      "端末の設定で、Hotwellの位置情報を「常に許可」にし、正確な位置情報をオンにしてください。",
+      "端末の設定で、Hotwell の位置情報を「常に許可」にし、正確な位置情報をオンにしてください。",
     turnOnServices: "端末の設定で位置情報をオンにしてから、戻ってください。",
     notNow: "あとで",
     granted: "位置情報が許可されました",
@@ -60,5 +60,5 @@ export const homecoming: Translation<typeof en.homecoming> = {
 };
 
 export const homecomingErrors: Translation<typeof en.homecomingErrors> = {
-  homecomingNeedsHome: "先に自宅の位置を設定してください。",
+  homecomingNeedsHome: "先に自宅の場所を設定してください。",
 };

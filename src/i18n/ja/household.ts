@@ -7,10 +7,10 @@ export const household: Translation<typeof en.household> = {
   role: {
     owner: "オーナー",
     member: "メンバー",
-    watcher: "見守り",
+    watcher: "見守りメンバー",
   },
-  watcherControlsOn: "見守り・操作オン",
-  watcherControlsOff: "見守り・操作オフ",
+  watcherControlsOn: "見守りメンバー・操作オン",
+  watcherControlsOff: "見守りメンバー・操作オフ",
   access: {
     label: "役割",
     member: "メンバーは、湯はり、沸き増し、設定の変更ができます。",

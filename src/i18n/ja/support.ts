@@ -17,7 +17,7 @@ export const support: Translation<typeof en.support> = {
     automation: "自動化",
     household: "家族とプライバシー",
     care: "お手入れと非常時",
-    faults: "エラー",
+    faults: "異常・エラー",
   },
   manual: {
     title: "取扱説明書",
@@ -42,7 +42,7 @@ export const support: Translation<typeof en.support> = {
     cannotOpen: "この端末ではリンクを開けません。",
   },
   ticketCategory: {
-    fault: "給湯機の不具合",
+    fault: "給湯機の異常",
     connection: "接続",
     app: "アプリ",
     account: "アカウント",

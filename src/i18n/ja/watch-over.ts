@@ -5,18 +5,18 @@ export const watchOver: Translation<typeof en.watchOver> = {
   title: "見守り",
   off: "オフ",
   summary_other: "{{time}} · 通知先 {{count}}人",
-  introduction: "家でお湯が使われたかどうかを、1日1回、選んだ人にお知らせします。",
+  introduction: "家でお湯が使われたかどうかを、1日1回、選んだ方にお知らせします。",
   askToTurnOn:
-    "家でお湯が使われたかどうかを毎日お知らせする機能です。オーナーかご家族に、オンにするよう依頼してください。",
+    "家でお湯が使われたかどうかを毎日お知らせする機能です。オーナーかメンバーに、オンにするよう依頼してください。",
   turnOn: "見守りをオンにする",
   turnedOn: "見守りをオンにしました",
   turnedOff: "見守りをオフにしました",
   edit: "時刻・通知先を変更",
   time: "毎日の確認時刻",
-  timeHint: "給湯機のある場所の時刻です。前回の確認から後の使用を調べます。",
+  timeHint: "給湯機のある場所の時刻です。前回の確認以降の使用をお知らせします。",
   recipients: "通知先",
   recipientsHint:
-    "スマートフォンに通知できない人にはメールでお知らせします。ほかの人を追加するには、設定から招待してください。",
+    "スマートフォンに通知できない方にはメールでお知らせします。ほかの方を追加するには、設定から招待してください。",
   notForEmergencies: "見守りは緊急通報の代わりにはなりません。心配なときは直接連絡してください。",
   you: "{{name}}（あなた）",
   channel: {
@@ -30,18 +30,18 @@ export const watchOver: Translation<typeof en.watchOver> = {
   showFewer: "折りたたむ",
   result: {
     used: "お湯の使用あり",
-    remoteBathOnly: "遠隔のお湯はりのみ",
+    remoteBathOnly: "遠隔の湯はりのみ",
     notUsed: "お湯の使用なし",
     offline: "給湯機がオフライン — 状況不明",
     dataGap: "状況不明",
   },
-  away: "不在中",
+  away: "留守中",
   late: "遅れて通知",
-  dataGap: "データに欠けあり",
+  dataGap: "一部データなし",
   lastUse: "最後の使用 {{moment}}",
 };
 
 export const watchOverErrors: Translation<typeof en.watchOverErrors> = {
   recipientsRequired: "通知先を1人以上選んでください。",
-  recipientNotInHousehold: "選んだ人はもうメンバーではありません。選び直してください。",
+  recipientNotInHousehold: "選んだ方は家族から外れています。選び直してください。",
 };
