@@ -11,7 +11,7 @@ import psycopg
 from sqlalchemy.exc import ArgumentError
 
 from dev.databases import create_database_if_absent, create_temporary_database, get_database_url
-from dev.server import serve
+from dev.server import run_server
 
 
 @click.command()
@@ -34,7 +34,7 @@ def main(host: str, port: int, should_seed: bool, temporary_database: bool) -> N
                 f"may create databases ({str(error).splitlines()[0]})"
             ) from None
         try:
-            serve(database_url, host, port, should_seed=should_seed)
+            run_server(database_url, host, port, should_seed=should_seed)
         except OSError as error:
             if error.errno != errno.EADDRINUSE:
                 raise

@@ -32,7 +32,7 @@ class _RequestHandler(WSGIHandler):
         super().run_application()
 
 
-def serve(database_url: str, host: str, port: int, *, should_seed: bool) -> None:
+def run_server(database_url: str, host: str, port: int, *, should_seed: bool) -> None:
     settings = create_dev_settings(database_url)
     store = StateStore(create_engine(settings.database_url))
     clock = MovableClock(store)

@@ -11,6 +11,7 @@ class Job:
 
     run: Callable[[datetime], None]
     interval_seconds: float
+    start_delay_seconds: float = 0
 
 
 @dataclass(frozen=True)

@@ -1,5 +1,5 @@
 from collections.abc import Sequence
-from datetime import UTC
+from datetime import UTC, timedelta
 
 from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.background import BackgroundScheduler
@@ -7,7 +7,7 @@ from flask import Flask
 
 from hotwell.feature import Job
 from hotwell.features import FEATURES
-from hotwell.services import get_now
+from hotwell.services import get_now, read_system_clock
 
 JOBS: Sequence[Job] = [job for feature in FEATURES for job in feature.jobs]
 
@@ -30,8 +30,14 @@ def start_scheduler(app: Flask) -> BackgroundScheduler:
         job_defaults={"misfire_grace_time": None},
     )
     for job in JOBS:
+        first_delay = timedelta(seconds=job.start_delay_seconds + job.interval_seconds)
         scheduler.add_job(
-            run_job, "interval", (app, job), name=job.run.__name__, seconds=job.interval_seconds
+            run_job,
+            "interval",
+            (app, job),
+            name=job.run.__name__,
+            seconds=job.interval_seconds,
+            start_date=read_system_clock() + first_delay,
         )
     scheduler.start()
     return scheduler

@@ -1,7 +1,7 @@
-from typing import Literal
+from typing import Literal, Self
 
 import limits
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -51,3 +51,11 @@ class SmtpSettings(EnvironmentSettings):
     smtp_password: SecretStr | None = None
     smtp_timeout_seconds: float = Field(default=10, gt=0)
     mail_sender: str | None = None
+
+    @model_validator(mode="after")
+    def check_combination(self) -> Self:
+        if self.smtp_host is not None and self.mail_sender is None:
+            raise ValueError("SMTP_HOST requires MAIL_SENDER")
+        if self.smtp_password is not None and self.smtp_security == "none":
+            raise ValueError("SMTP_PASSWORD requires SMTP_SECURITY=starttls or tls")
+        return self

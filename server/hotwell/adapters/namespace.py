@@ -22,7 +22,7 @@ from hotwell.database import db
 from hotwell.heaters.models import Heater
 from hotwell.services import get_now
 from hotwell.sockets import get_socket_id, publish_resource_change, socketio
-from hotwell.usage.recording import record_draw, record_heating_run
+from hotwell.usage.recording import InvalidReportError, record_draw, record_heating_run
 from hotwell_adapter import reports
 from hotwell_adapter.commands import StatusAcknowledgement
 
@@ -66,15 +66,12 @@ def _handle_message(
         with message_queue.acquire_slot():
             reply = store(message)
             db.session.commit()
-    except ValidationError:
-        # The server's own failure, such as a lazy load during an outage: the adapter must retry.
-        raise
-    except ValueError as error:
+    except InvalidReportError as error:
         return _describe_refusal(error)
     return reply.model_dump(mode="json") if reply else {}
 
 
-def _describe_refusal(error: ValueError) -> dict[str, str]:
+def _describe_refusal(error: Exception) -> dict[str, str]:
     return {"error": "invalid", "message": str(error)}
 
 

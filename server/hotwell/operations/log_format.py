@@ -8,6 +8,9 @@ from datetime import UTC, datetime
 
 current_request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
 
+# Flask and gunicorn follow these words with a raw path or a client's address.
+_LIBRARY_PREFIXES = ("Exception on", "Invalid request", "Error handling request")
+
 
 class JsonFormatter(logging.Formatter):
     """Writes one object per record. `extra={"fields": {...}}` adds keys to it."""
@@ -17,7 +20,7 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
             "level": record.levelname,
             "logger": record.name,
-            "message": record.getMessage(),
+            "message": _remove_request_details(record.getMessage()),
             **getattr(record, "fields", {}),
         }
         if (request_id := current_request_id.get()) is not None:
@@ -25,6 +28,11 @@ class JsonFormatter(logging.Formatter):
         if record.exc_info and (error := record.exc_info[1]) is not None:
             entry["exception"] = _describe_exception(error)
         return json.dumps(entry)
+
+
+def _remove_request_details(message: str) -> str:
+    prefix = next((prefix for prefix in _LIBRARY_PREFIXES if message.startswith(prefix)), None)
+    return message if prefix is None else f"{prefix} [details omitted]"
 
 
 def _describe_exception(error: BaseException) -> dict[str, object]:

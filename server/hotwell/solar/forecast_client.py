@@ -37,7 +37,8 @@ class ForecastClient:
             try:
                 forecasts[cell] = parse_day_forecast(payload, day, zone)
             except ValueError as error:
-                logger.warning("The forecast for day=%s is unusable: %s", day, error)
+                # The error's text can quote the reply's coordinates.
+                logger.warning("The forecast for day=%s is unusable: %s", day, type(error).__name__)
         return forecasts
 
     def _request_payloads(

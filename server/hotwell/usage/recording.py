@@ -17,6 +17,10 @@ from hotwell_adapter.reports import DrawReport, HeatingRunReport
 MAX_CLOCK_SKEW = timedelta(minutes=10)
 
 
+class InvalidReportError(Exception):
+    """A report that can never be stored, so the adapter must not send it again."""
+
+
 def record_draw(heater: Heater, report: DrawReport) -> None:
     _check_not_in_future("startedAt", report.started_at)
     if _predates_link(heater, report.started_at):
@@ -44,7 +48,7 @@ def record_heating_run(heater: Heater, report: HeatingRunReport) -> None:
         db.session.add(run)
     elif report.ended_at is not None and (run.ended_at is None or report.ended_at > run.ended_at):
         if report.started_at != run.started_at:
-            raise ValueError(f"startedAt differs from the first report of id={report.id}")
+            raise InvalidReportError(f"startedAt differs from the first report of id={report.id}")
         run.ended_at = report.ended_at
     else:
         return
@@ -56,7 +60,7 @@ def record_heating_run(heater: Heater, report: HeatingRunReport) -> None:
 
 def _check_not_in_future(field: str, instant: datetime) -> None:
     if instant > get_now() + MAX_CLOCK_SKEW:
-        raise ValueError(f"{field}={instant.isoformat()} is in the future")
+        raise InvalidReportError(f"{field}={instant.isoformat()} is in the future")
 
 
 def _predates_link(heater: Heater, started_at: datetime) -> bool:

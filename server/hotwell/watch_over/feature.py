@@ -17,6 +17,7 @@ def _connect_receivers(_app: APIFlask) -> None:
 
 WATCH_OVER = Feature(
     blueprint=blueprint,
-    jobs=[Job(run_due_checks, interval_seconds=5)],
+    # Adapters reconnect first, so that a check missed during an outage does not report "offline".
+    jobs=[Job(run_due_checks, interval_seconds=5, start_delay_seconds=60)],
     initialize=_connect_receivers,
 )

@@ -103,3 +103,11 @@ def test_unchanged_report_is_published_without_reading_the_heater(
     assert household.adapter.report_status()["timezone"] == "Asia/Tokyo"
     changes = {"version": previous["version"] + 1, "reportedAt": "2027-01-11T03:01:00Z"}
     assert take_events(socket, "status") == [household.get_status()] == [previous | changes]
+
+
+def test_server_failure_tells_the_adapter_to_send_the_draw_again(household, clock, monkeypatch):
+    def fail_to_record(*_arguments):
+        raise ValueError("A defect in the server")
+
+    monkeypatch.setattr("hotwell.adapters.namespace.record_draw", fail_to_record)
+    assert household.adapter.send("draw", create_draw(clock))["error"] == "unavailable"

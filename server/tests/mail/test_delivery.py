@@ -62,3 +62,12 @@ def test_sender_times_out_on_a_silent_server(app):
         sender = create_sender(listener.getsockname()[1], smtp_timeout_seconds=0.1)
         with pytest.raises(TemporaryDeliveryError):
             sender.send_mail(MAIL)
+
+
+@pytest.mark.parametrize(
+    ("settings", "expected_name"),
+    [({"mail_sender": None}, "MAIL_SENDER"), ({"smtp_password": "secret"}, "SMTP_SECURITY")],
+)
+def test_incomplete_or_unencrypted_settings_are_refused(settings, expected_name):
+    with pytest.raises(ValueError, match=expected_name):
+        create_sender(25, **settings)

@@ -44,3 +44,10 @@ def test_exception_is_logged_without_its_message(read_log):
     [entry] = read_log()
     assert entry["exception"]["type"] == "builtins.ValueError"
     assert "aiko" not in json.dumps(entry)
+
+
+@pytest.mark.parametrize(
+    "message", ["Exception on /adapters/192.0.2.7 [GET]", "Invalid request from ip=192.0.2.7: Bad"]
+)
+def test_library_message_loses_its_path_and_address(message):
+    assert "192.0.2.7" not in JsonFormatter().format(logging.makeLogRecord({"msg": message}))
