@@ -90,5 +90,5 @@ test("notifications follow the app's language", async ({ page, server, household
   await household.changeAdapter({ errorCode: "U22" });
   await expect
     .poll(() => listNotifications(server, household.session.user.id))
-    .toMatchObject([{ title: "給湯機でエラーが発生しました" }]);
+    .toMatchObject([{ title: "給湯機に異常があります" }]);
 });

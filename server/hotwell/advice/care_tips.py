@@ -14,13 +14,13 @@ _WEEKLY_TIPS = (
         LocalizedText(
             "Once a week, take the filter off the bath's inlet and brush it under the tap. A "
             "clean filter keeps filling and reheating quick.",
-            "週に1回、循環口のフィルターを外して、ブラシで水洗いしてください。お湯はりや追い"
+            "週に1回、循環口のフィルターを外して、ブラシで水洗いしてください。湯はりや追い"
             "だきが遅くなるのを防げます。",
         ),
     ),
     AdviceText(
         RecommendationKind.PROPER_USE,
-        LocalizedText("Give the outdoor unit room", "室外ユニットのまわりを空けましょう"),
+        LocalizedText("Give the outdoor unit room", "ヒートポンプのまわりを空けましょう"),
         LocalizedText(
             "The heat pump takes its heat from the air. Clear away leaves, boxes and anything "
             "else that blocks the front or back.",

@@ -47,7 +47,7 @@ _WALL_PANEL_TEXT = AdviceText(
         "You use about {average_l} L a day. This heater's setting can't be changed from the app, "
         "so use the wall panel to choose the lowest one that reaches {required_l} L.",
         "1日に使うお湯は約{average_l} Lです。この給湯機の設定はアプリから変更できません。"
-        "壁のリモコンで、{required_l} L以上になるいちばん少ない設定を選んでください。",
+        "リモコンで、{required_l} L以上になるいちばん少ない設定を選んでください。",
     ),
 )
 _UNKNOWN_CAPACITY_TEXT = AdviceText(

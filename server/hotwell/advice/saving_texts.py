@@ -28,7 +28,7 @@ REPEATED_BATHS = AdviceText(
     LocalizedText(
         "The bath was filled more than once on {count} of your last {day_count} days. Keep "
         "the lid on and share one fill.",
-        "直近{day_count}日のうち{count}日、お湯はりを2回以上しています。ふたをして続けて"
+        "直近{day_count}日のうち{count}日、湯はりを2回以上しています。ふたをして続けて"
         "入れば、1回で済みます。",
     ),
 )
@@ -39,7 +39,7 @@ UNUSED_DAYS = AdviceText(
         "Almost no hot water was used on {count} of your last {day_count} days. Set an away"
         " stop before a trip, and the water is hot again when you return.",
         "直近{day_count}日のうち{count}日は、お湯をほとんど使っていません。"
-        "お出かけ前に沸き上げの休止を設定すれば、帰る日に合わせて再開します。",
+        "お出かけ前に留守休止を設定すれば、帰る日に合わせて再開します。",
     ),
 )
 BATH_LEVEL = AdviceText(
@@ -48,7 +48,7 @@ BATH_LEVEL = AdviceText(
     LocalizedText(
         "Your {count} baths in {day_count} days took about {bath_l} L each from the tank. "
         "One level lower is only a few centimetres.",
-        "{day_count}日間でお湯はりは{count}回、1回あたりタンクのお湯を約{bath_l} L使いま"
+        "{day_count}日間で湯はりは{count}回、1回あたりタンクのお湯を約{bath_l} L使いま"
         "した。1段下げても、水位の差は数センチです。",
     ),
 )

@@ -7,12 +7,10 @@ from hotwell_adapter.reports import Capability
 _TITLE = LocalizedText("Hot water is running low", "お湯が少なくなっています")
 _BODY = LocalizedText(
     "{name} has {remaining_l} L left, and a bath needs about {usual_bath_l} L. {next_step}",
-    "{name}の残りは{remaining_l} Lです。お湯はりには約{usual_bath_l} L必要です。{next_step}",
+    "{name}の残りは{remaining_l} Lです。湯はりには約{usual_bath_l} L必要です。{next_step}",
 )
 _TAP = LocalizedText("Tap to heat more.", "タップして沸き増しできます。")
-_WALL_PANEL = LocalizedText(
-    "Use the wall panel to heat more.", "壁のリモコンで沸き増ししてください。"
-)
+_WALL_PANEL = LocalizedText("Use the wall panel to heat more.", "リモコンで沸き増ししてください。")
 
 
 def notify_tank_low(heater: Heater, remaining_l: int, usual_bath_l: int) -> None:

@@ -7,11 +7,11 @@ from hotwell_adapter.reports import BathState, Capability
 
 _TITLE = LocalizedText(en="Nearly home", ja="もうすぐ帰宅です")
 _FILL_BATH = LocalizedText(
-    en="Tap to fill the bath at {name}.", ja="タップして、{name}のお湯はりを始めましょう。"
+    en="Tap to fill the bath at {name}.", ja="タップして、{name}の湯はりを始めましょう。"
 )
 _HEATER_OFFLINE = LocalizedText(
     en="{name} is offline, so the bath can't be filled from here.",
-    ja="{name}はオフラインのため、アプリからお湯はりできません。",
+    ja="{name}はオフラインのため、アプリから湯はりできません。",
 )
 _BATH_IN_USE = LocalizedText(
     en="The bath at {name} is already on. Tap to check it.",
@@ -19,7 +19,7 @@ _BATH_IN_USE = LocalizedText(
 )
 _WALL_PANEL = LocalizedText(
     en="At {name}, the bath is filled from the wall panel.",
-    ja="{name}のお湯はりは、リモコンから行ってください。",
+    ja="{name}の湯はりは、リモコンから行ってください。",
 )
 
 

@@ -16,7 +16,7 @@ _INTRODUCTION = LocalizedText(
 )
 _MEMBER_RIGHTS = LocalizedText(
     "As a member, you can see how much hot water is left, fill the bath and change the settings.",
-    "メンバーとして、残湯量の確認、湯はり、設定の変更ができます。",
+    "メンバーとして、残り湯量の確認、湯はり、設定の変更ができます。",
 )
 _OPERATING_WATCHER_RIGHTS = LocalizedText(
     "As a watcher, you can see when hot water is used, get a daily report and fill the bath.",

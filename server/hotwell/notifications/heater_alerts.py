@@ -21,7 +21,7 @@ BATCH_SIZE = 200
 _TITLES = {
     NotificationKind.BATH_READY: LocalizedText(en="Your bath is ready", ja="お風呂が沸きました"),
     NotificationKind.HEATER_FAULT: LocalizedText(
-        en="The heater has a fault", ja="給湯機でエラーが発生しました"
+        en="The heater has a fault", ja="給湯機に異常があります"
     ),
     NotificationKind.HEATER_OFFLINE: LocalizedText(
         en="The heater is offline", ja="給湯機がオフラインです"
@@ -29,7 +29,7 @@ _TITLES = {
 }
 _BATH_READY = LocalizedText(
     en="The bath at {name} is full and keeping warm.",
-    ja="{name}のお湯はりが終わりました。保温しています。",
+    ja="{name}の湯はりが終わりました。保温しています。",
 )
 _FAULT_WITH_CODE = LocalizedText(
     en="{name} reports error {code}. Check the wall panel, or look the code up in Support.",

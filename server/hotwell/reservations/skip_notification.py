@@ -11,7 +11,7 @@ _BODY = LocalizedText(en="{name}: {reason}", ja="{name}：{reason}")
 _REASONS = {
     SkipReason.AWAY: LocalizedText(
         en="An away stop is on, so the bath was not filled.",
-        ja="沸き上げ休止中のため、湯はりしませんでした。",
+        ja="留守休止中のため、湯はりしませんでした。",
     ),
     SkipReason.BATH_IN_USE: LocalizedText(
         en="The bath was already in use.", ja="お風呂はすでに運転中でした。"

@@ -11,7 +11,7 @@ _UNKNOWN_TITLE = LocalizedText("Heater offline — status unknown", "給湯機�
 _TITLES = {
     WatchResult.USED: LocalizedText("Hot water used", "お湯の使用がありました"),
     WatchResult.REMOTE_BATH_ONLY: LocalizedText(
-        "Hot water used: remote bath only", "お湯の使用：遠隔のお湯はりのみ"
+        "Hot water used: remote bath only", "お湯の使用：遠隔の湯はりのみ"
     ),
     WatchResult.NOT_USED: LocalizedText("No hot water used today", "今日はお湯の使用がありません"),
     WatchResult.OFFLINE: _UNKNOWN_TITLE,
@@ -19,7 +19,7 @@ _TITLES = {
 }
 _REMOTE_BATH = LocalizedText(
     "A bath was started from the app or by a reservation at {moment}, which needs nobody at home.",
-    "{moment}にアプリまたは予約でお湯はりが行われました。在宅でなくても動く操作です。",
+    "{moment}にアプリまたは予約で湯はりが行われました。在宅でなくても動く操作です。",
 )
 _EXPLANATIONS = {
     WatchResult.OFFLINE: LocalizedText(
@@ -35,7 +35,7 @@ _LAST_USE = LocalizedText("Last used at {moment}.", "最後の使用は{moment}�
 _NEVER_USED = LocalizedText(
     "No use at home has been recorded yet.", "家での使用はまだ記録されていません。"
 )
-_AWAY = LocalizedText("The household is marked as away.", "現在、不在の設定になっています。")
+_AWAY = LocalizedText("The household is marked as away.", "現在、留守休止が設定されています。")
 _LATE = LocalizedText(
     "This is the check for {moment}, sent late.", "{moment}の確認結果を遅れてお知らせしています。"
 )

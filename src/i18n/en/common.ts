@@ -13,7 +13,6 @@ export const common = {
   loadFailed: "Couldn't load this",
   unknown: "Unknown",
   offlineTitle: "You're offline",
-  offlineSettings: "These are the settings last seen. You can change them when you reconnect.",
   discard: {
     title: "Discard your changes?",
     message: "They haven't been saved.",

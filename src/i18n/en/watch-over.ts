@@ -5,7 +5,7 @@ export const watchOver = {
   summary_other: "{{time}} · {{count}} recipients",
   introduction: "Once a day, tells the people you choose whether hot water was used at home.",
   askToTurnOn:
-    "A daily report on whether hot water was used at home. Ask the owner or a family member to turn it on.",
+    "A daily report on whether hot water was used at home. Ask the owner or a member to turn it on.",
   turnOn: "Turn on watch-over",
   turnedOn: "Watch-over is on",
   turnedOff: "Watch-over is off",

@@ -16,7 +16,6 @@ export const common: Translation<typeof en.common> = {
   loadFailed: "読み込めませんでした",
   unknown: "不明",
   offlineTitle: "オフラインです",
-  offlineSettings: "前回取得した設定です。接続が戻ると変更できます。",
   discard: {
     title: "変更を破棄しますか？",
     message: "変更はまだ保存されていません。",

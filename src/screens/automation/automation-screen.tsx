@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useContainer } from "@/composition/use-container";
-import { useLiveState } from "@/composition/use-stores";
-import { Notice } from "@/design-system/molecules/notice";
+import { useHeaterList } from "@/composition/use-heater";
 import { HomecomingCard } from "@/screens/homecoming/homecoming-card";
+import { CacheNotice } from "@/screens/layout/query-content";
 import { TabPage } from "@/screens/layout/tab-page";
 import { SolarCard } from "@/screens/solar/solar-card";
 import { StormReserveCard } from "@/screens/solar/storm-reserve-card";
@@ -13,7 +13,7 @@ import { WatchOverCard } from "@/screens/watch-over/watch-over-card";
 export function AutomationScreen(): ReactElement {
   const { t } = useTranslation();
   const { queryClient } = useContainer();
-  const isPhoneOnline = useLiveState((state) => state.isPhoneOnline);
+  const heaters = useHeaterList();
   // The storm notification opens this screen, so the reserve's card is first while it acts.
   const isReserveActive = Boolean(useStormReserve().data?.phase);
   const otherCards = [
@@ -24,14 +24,7 @@ export function AutomationScreen(): ReactElement {
   const stormCard = <StormReserveCard key="storm" />;
   return (
     <TabPage title={t("common.tabs.automation")} onRefresh={() => queryClient.invalidateQueries()}>
-      {!isPhoneOnline && (
-        <Notice
-          tone="error"
-          icon="cloud-off"
-          title={t("common.offlineTitle")}
-          message={t("common.offlineSettings")}
-        />
-      )}
+      <CacheNotice query={heaters} />
       {isReserveActive ? [stormCard, ...otherCards] : [...otherCards, stormCard]}
     </TabPage>
   );

@@ -52,7 +52,8 @@ export function QueryContent<Data>(props: Props<Data>): ReactElement {
   );
 }
 
-function CacheNotice({ query }: { query: Query<unknown> }): ReactElement | null {
+/** Says when the data was fetched, while the phone is offline or an update has failed. */
+export function CacheNotice({ query }: { query: Query<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoment } = useFormatter();
   const now = useNow();
