@@ -32,6 +32,8 @@ def initialize_sockets(app: Flask, redis_url: str | None, *, max_message_bytes: 
         # One client's messages are handled in the order in which it sent them.
         async_handlers=False,
         transports=["websocket"],
+        # With the default of 20 s, an adapter disconnects when a heartbeat is just 5 s late.
+        ping_timeout=40,
         message_queue=redis_url,
         max_http_buffer_size=max_message_bytes,
         # Sockets authenticate with a token, never a cookie, so their origin grants nothing.
