@@ -22,6 +22,8 @@ from dev.server import run_server
 def main(host: str, port: int, should_seed: bool, temporary_database: bool) -> None:
     """Run the development server on the database of DATABASE_URL."""
     logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s")
+    # APScheduler warns on every tick that finds its job still running.
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
     with ExitStack() as stack:
         database_url = get_database_url()
         try:

@@ -53,6 +53,8 @@ export function Page({
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          // A hardware keyboard can then scroll a page that has no enabled control.
+          tabIndex={0}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
